@@ -1,0 +1,60 @@
+import { Ajv, type ErrorObject, type ValidateFunction } from 'ajv';
+import type { Static, TSchema } from 'typebox/type';
+
+import { Refusal, type RefusalCode } from './errors.ts';
+
+const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/;
+const TIME = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+
+function startsWithDay(text: string): boolean {
+  if (!DAY.test(text)) return false;
+  // `Date` rolls 30 February into March, so the late days of a month are read back.
+  const day = text.slice(0, 10);
+  return day.slice(8) < '29' || new Date(day).getUTCDate() === Number(day.slice(8));
+}
+
+const ajv = new Ajv({
+  // The schemas are TypeBox's own output, and checking them would slow every start.
+  validateSchema: false,
+  meta: false,
+  formats: {
+    date: (text: string) => text.length === 10 && startsWithDay(text),
+    'date-time': (text: string) => TIME.test(text) && startsWithDay(text),
+  },
+});
+
+const validators = new WeakMap<TSchema, ValidateFunction>();
+
+function validatorOf(schema: TSchema): ValidateFunction {
+  const validate = validators.get(schema) ?? ajv.compile(schema);
+  validators.set(schema, validate);
+  return validate;
+}
+
+function describe(error: ErrorObject, subject: string): string {
+  const field = subject + error.instancePath.replaceAll('/', '.');
+  if (error.keyword === 'required') return `${field}.${error.params.missingProperty} is missing.`;
+  if (error.keyword === 'enum') {
+    return `${field} must be one of: ${error.params.allowedValues.join(', ')}.`;
+  }
+  return `${field} ${error.message}.`;
+}
+
+export function matches<Schema extends TSchema>(
+  schema: Schema,
+  value: unknown,
+): value is Static<Schema> {
+  return validatorOf(schema)(value);
+}
+
+/** Returns the value as its type, or throws a refusal that names the field at fault. */
+export function checked<Schema extends TSchema>(
+  schema: Schema,
+  value: unknown,
+  subject: string,
+  code: RefusalCode = 'malformed',
+): Static<Schema> {
+  if (matches(schema, value)) return value;
+  const [error] = validatorOf(schema).errors ?? [];
+  throw new Refusal(code, error && describe(error, subject));
+}

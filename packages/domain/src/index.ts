@@ -1,0 +1,2 @@
+export * from './fieldwork/index.ts';
+export * from './regulations/index.ts';

@@ -1,0 +1,20 @@
+packages:
+  - apps/*
+  - packages/*
+
+# Metro and Expo's autolinking expect one flat node_modules.
+nodeLinker: hoisted
+
+# Each of these ships a prebuilt binary, so none needs its install script.
+allowBuilds:
+  '@parcel/watcher': false
+  better-sqlite3: false
+  esbuild: false
+  unrs-resolver: false
+
+minimumReleaseAgeExclude:
+  - '@expo/image-utils@0.12.8'
+  - '@expo/require-utils@58.0.7'
+  - expo-asset@58.0.22
+  - expo-constants@58.0.17
+  - expo-font@58.0.13
