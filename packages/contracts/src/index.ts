@@ -1,4 +1,5 @@
 export * from './audit.ts';
+export * from './calls.ts';
 export * from './changes.ts';
 export * from './check.ts';
 export * from './content.ts';
