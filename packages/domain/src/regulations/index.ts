@@ -1,1 +1,2 @@
-export {};
+export * from './dueDays.ts';
+export * from './standards.ts';
