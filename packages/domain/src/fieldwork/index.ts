@@ -9,3 +9,5 @@ export * from './photoFields.ts';
 export * from './progress.ts';
 export * from './taxonomy.ts';
 export * from './validation.ts';
+export * from './syncStates.ts';
+export * from './counted.ts';

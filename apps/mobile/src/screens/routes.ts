@@ -1,0 +1,39 @@
+import type { Level } from '@audit/contracts';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Audits: undefined;
+  Library: undefined;
+  Sync: undefined;
+  Settings: undefined;
+};
+
+type InAudit = Readonly<{ auditId: string }>;
+
+export type Routes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SwitchOrganisation: undefined;
+  SyncCentre: undefined;
+  Conflict: Readonly<{ findingId: string }>;
+  AuditOverview: InAudit;
+  /** With an item it opens one by one at that item; with only a section, as that section's list. */
+  Checklist: InAudit & Readonly<{ sectionId?: string; itemId?: string }>;
+  /** With an audit, the text is that of the audit's pinned edition. */
+  Regulation: Readonly<{ regulationId: string; paragraph?: string | null; auditId?: string }>;
+  Findings: InAudit;
+  /** Opens `findingId`, or else starts a finding from an item, an inspection or nothing. */
+  FindingEditor: InAudit &
+    Readonly<{ findingId?: string; itemId?: string; inspectionId?: string; level?: Level }>;
+  FindingReview: InAudit & Readonly<{ findingId?: string }>;
+  ReadyToClose: InAudit;
+  Submit: InAudit;
+  Inspections: InAudit;
+  InspectionForm: InAudit & Readonly<{ inspectionId?: string }>;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+export type Navigation = NativeStackNavigationProp<Routes>;
