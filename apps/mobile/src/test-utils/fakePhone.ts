@@ -33,7 +33,7 @@ export function fakePhone(options: { newId?: () => string; now?: number } = {}) 
     library: [] as readonly Shot[] | 'denied',
     settingsOpened: 0,
     /** Runs before every SQL statement, to fill the disk or kill the app at that very point. */
-    beforeSql: (_sql: string): void => undefined,
+    beforeSql: (() => undefined) as (sql: string) => void,
     network: () => network,
     setNetwork(state: Partial<NetworkState>) {
       network = { ...network, ...state };

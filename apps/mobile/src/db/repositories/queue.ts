@@ -62,6 +62,17 @@ export function pendingChanges(db: Reader, parentId?: string): Promise<PendingCh
     : selectChanges(db, 'parent_id = ?', [parentId]);
 }
 
+type QueueGroup = Pick<PendingChange, 'parentId' | 'status' | 'attempts'> & { count: number };
+
+/** The queue counted by audit and status, each group with the most attempts of its changes. */
+export function queueSummary(db: Reader): Promise<QueueGroup[]> {
+  db.watch(topics.queue);
+  return db.all<QueueGroup>(
+    `SELECT parent_id AS parentId, status, max(attempts) AS attempts, count(*) AS count
+     FROM pending_change GROUP BY parent_id, status`,
+  );
+}
+
 export function changesOfSubject(db: Reader, subject: string): Promise<PendingChange[]> {
   return selectChanges(db, 'subject = ?', [subject]);
 }
