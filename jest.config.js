@@ -5,7 +5,7 @@ const PLAIN_NODE = [
 ];
 
 /** Published as ES modules only, which Jest has to transform. */
-const ESM_ONLY = '@noble/hashes|@scure/base|kysely|typebox|cookie';
+const ESM_ONLY = 'fast-check|pure-rand|@noble/hashes|@scure/base|kysely|typebox|cookie';
 
 export default {
   projects: [
