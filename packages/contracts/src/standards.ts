@@ -10,7 +10,8 @@ export type Level = Type.Static<typeof Level>;
 export const Period = Type.Object({ count: Count, unit: Type.Enum(['days', 'months']) });
 export type Period = Type.Static<typeof Period>;
 
-const WORDS = '[A-Za-z0-9./§-]+(\\|[A-Za-z0-9./§-]+)*';
+const WORD = '([A-Za-z0-9]+([./-][A-Za-z0-9]+)*|[/§-])';
+const WORDS = `${WORD}(\\|${WORD})*`;
 const PIECE = `(\\{[a-z]+:${WORDS}\\}|${WORDS}\\??)`;
 const Spelling = Type.String({ minLength: 1, maxLength: 100 });
 

@@ -18,7 +18,7 @@ export type FormMatch = Readonly<{
 /** `takesLetter` says whether a letter straight after a number belongs to it, as in I/12A. */
 export type FormReader = (typed: string, takesLetter: boolean) => FormMatch | null;
 
-const GAP = '[ .,:/§_-]{0,3}';
+const GAP = '[ .,:/§_-]{0,4}';
 const END = '(?!\\d)';
 
 function slot(pattern: string, write = (typed: string) => typed.toUpperCase()): Slot {

@@ -1,10 +1,15 @@
 import { romanValue } from './numerals.ts';
-import { readingIn, withoutCode, type ReferenceRules } from './readings.ts';
-import { looseSegments } from './segments.ts';
+import { formalReading, plainReading, withoutCode, type ReferenceRules } from './readings.ts';
+import { looseSegments, tidy } from './segments.ts';
 
 /** Text that sorts as the issuer does when compared character by character. */
 export function referenceSortKey(standard: ReferenceRules, reference: string): string {
-  const { order, paragraph, companion } = readingIn(standard, reference);
+  const text = tidy(reference);
+  const { order, paragraph, companion } =
+    formalReading(standard, text) ??
+    // A bare chapter, such as IX, is a reference only once its standard is known.
+    formalReading(standard, `${standard.code} ${text}`) ??
+    plainReading(standard, text);
   const rule = looseSegments(withoutCode(standard, order)).map((segment) =>
     segment.replace(/\d+/g, sortable),
   );

@@ -1,5 +1,5 @@
 import { checked, matches, ReferenceForm, Standard } from '@audit/contracts';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   BUILT_IN_STANDARDS,
