@@ -6,6 +6,7 @@ export * from './content.ts';
 export * from './errors.ts';
 export * from './fieldwork.ts';
 export * from './ids.ts';
+export * from './imports.ts';
 export * from './limits.ts';
 export * from './people.ts';
 export * from './primitives.ts';
