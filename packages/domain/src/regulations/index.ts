@@ -3,7 +3,13 @@ export * from './dueDays.ts';
 export * from './folding.ts';
 export * from './links.ts';
 export * from './ordering.ts';
-export { recogniseReference, referenceKey, splitReferences, type Reading } from './readings.ts';
+export {
+  preferredFirst,
+  recogniseReference,
+  referenceKey,
+  splitReferences,
+  type Reading,
+} from './readings.ts';
 export * from './resolver.ts';
 export * from './search.ts';
 export type { Citable } from './shelf.ts';
