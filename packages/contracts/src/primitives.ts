@@ -1,7 +1,11 @@
 import * as Type from 'typebox/type';
 
-/** No control characters: PostgreSQL cannot store NUL, and an id also travels in URLs. */
-export const Id = Type.String({ minLength: 1, maxLength: 200, pattern: '^[^\\x00-\\x1f]+$' });
+/** No control characters or half surrogates: PostgreSQL cannot store them, and an id also travels in URLs. */
+export const Id = Type.String({
+  minLength: 1,
+  maxLength: 200,
+  pattern: '^[^\\x00-\\x1f\\ud800-\\udfff]+$',
+});
 
 /** ISO 8601 with a zone. The server stores and returns UTC with milliseconds. */
 export const Timestamp = Type.String({ format: 'date-time' });

@@ -141,6 +141,7 @@ export const SubmitRequest = Type.Object({
   /** The cursor that the user confirmed. */
   seen: Type.Optional(Timestamp),
   withoutPhotoIds: Type.Optional(Type.Array(Id)),
+  epoch: Type.Optional(Id),
 });
 export type SubmitRequest = Type.Static<typeof SubmitRequest>;
 

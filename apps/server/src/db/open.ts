@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import pg from 'pg';
+
+import { migrate } from './migrations.ts';
+import type { Db, Tables } from './tables.ts';
+
+export type DatabaseLocation =
+  Readonly<{ dataDir: string }> | Readonly<{ url: string }> | Readonly<{ sqlite: Sqlite.Database }>;
+
+/** Commands share the file with a running server, and wait this long for its write lock. */
+const BUSY_TIMEOUT_MS = 60_000;
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'audit.db');
+}
+
+function postgres(connectionString: string): Dialect {
+  const types = new pg.TypeOverrides();
+  // Every bigint here is a time in milliseconds or a count, well within a number.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = new pg.Pool({ connectionString, types });
+  // The pool replaces an idle connection that drops; unheard, the event would end the process.
+  pool.on('error', () => undefined);
+  return new PostgresDialect({ pool });
+}
+
+function sqliteFile(dataDir: string): Sqlite.Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(sqliteFileIn(dataDir), { timeout: BUSY_TIMEOUT_MS });
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  return database;
+}
+
+function dialectOf(location: DatabaseLocation): Dialect {
+  if ('url' in location) return postgres(location.url);
+  const database = 'sqlite' in location ? location.sqlite : sqliteFile(location.dataDir);
+  return new SqliteDialect({ database });
+}
+
+/** Opens the database and brings its schema up to date. `destroy()` closes it. */
+export async function openDatabase(location: DatabaseLocation): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: dialectOf(location) });
+  await migrate(db).catch(async (error: unknown) => {
+    await db.destroy();
+    throw error;
+  });
+  return db;
+}
