@@ -46,7 +46,8 @@ export async function submitAudit(
     await requireAccess(db, auditId, 'submit');
     await refuseUnsent(db, auditId);
   });
-  const receipt = await link.submit(auditId, request);
+  const epoch = (await store.read((db) => getSetting(db, 'epoch'))) ?? undefined;
+  const receipt = await link.submit(auditId, { ...request, epoch });
   await store.write((db) => applyReceipt(db, auditId, receipt));
   void engine.sync();
   return receipt;
