@@ -11,3 +11,5 @@ export * from './taxonomy.ts';
 export * from './validation.ts';
 export * from './syncStates.ts';
 export * from './counted.ts';
+export * from './formats.ts';
+export * from './words.ts';
