@@ -8,7 +8,7 @@ const TESTS = ['**/__tests__/**', '**/__mocks__/**', '**/test-utils/**', 'e2e/**
 /** Each folder, and the sibling folders that it may import. */
 const LAYERS = {
   [MOBILE]: {
-    navigation: ['screens', 'components', 'hooks', 'theme'],
+    navigation: ['screens', 'components', 'hooks', 'application', 'theme'],
     screens: ['components', 'hooks', 'application', 'theme'],
     components: ['theme'],
     hooks: ['application'],

@@ -7,6 +7,19 @@ const PLAIN_NODE = [
 /** Published as ES modules only, which Jest has to transform. */
 const ESM_ONLY = 'fast-check|pure-rand|@noble/hashes|@scure/base|kysely|typebox|cookie';
 
+const REACT_NATIVE_SOURCE =
+  '@?(jest-)?(react-native|expo|react-navigation)[^/]*|@shopify|standard-navigation';
+
+const EXPO_BABEL = [
+  'babel-jest',
+  {
+    babelrc: false,
+    configFile: false,
+    presets: ['babel-preset-expo'],
+    caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+  },
+];
+
 export default {
   projects: [
     {
@@ -27,6 +40,19 @@ export default {
         ],
       },
       transformIgnorePatterns: [`/node_modules/(?!(.*/node_modules/)?(${ESM_ONLY})/)`],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/apps/mobile/src/**/__tests__/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['/src/(application|db|sync)/'],
+      roots: ['<rootDir>/apps', '<rootDir>/packages'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/apps/mobile/src/test-utils/nativeViews.tsx'],
+      transform: { '\\.[jt]sx?$': EXPO_BABEL, '\\.mjs$': EXPO_BABEL },
+      transformIgnorePatterns: [
+        `/node_modules/(?!(.*/node_modules/)?(${ESM_ONLY}|${REACT_NATIVE_SOURCE})/)`,
+      ],
     },
   ],
   testTimeout: 60_000,

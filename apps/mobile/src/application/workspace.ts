@@ -5,6 +5,7 @@ import type { Link } from '../sync/link.ts';
 import type { Device } from './device.ts';
 
 export type { Reader } from '../db/store.ts';
+export type { SyncProgress } from '../sync/context.ts';
 export type { Signal } from '../sync/signal.ts';
 
 /** One signed-in user's data and services. Every use case takes it first. */

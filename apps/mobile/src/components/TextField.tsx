@@ -1,5 +1,5 @@
 import { characterCount } from '@audit/domain';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { space } from '../theme/metrics.ts';
@@ -14,7 +14,7 @@ type Props = FieldWords &
     value: string;
     /** A counter shows near it. Text past it is kept, so that a paste loses nothing unseen. */
     limit?: number;
-    ref?: Ref<TextInput>;
+    ref?: Ref<ComponentRef<typeof TextInput>>;
   }>;
 
 const COUNTER_FROM = 0.8;

@@ -1,4 +1,5 @@
 import type { Level } from '@audit/contracts';
+import type { ItemFilter } from '@audit/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -16,12 +17,14 @@ type InAudit = Readonly<{ auditId: string }>;
 
 export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ChooseOrganisation: undefined;
   SwitchOrganisation: undefined;
   SyncCentre: undefined;
   Conflict: Readonly<{ findingId: string }>;
   AuditOverview: InAudit;
   /** With an item it opens one by one at that item; with only a section, as that section's list. */
-  Checklist: InAudit & Readonly<{ sectionId?: string; itemId?: string }>;
+  Checklist: InAudit &
+    Readonly<{ sectionId?: string; itemId?: string; asList?: boolean; filter?: ItemFilter }>;
   /** With an audit, the text is that of the audit's pinned edition. */
   Regulation: Readonly<{ regulationId: string; paragraph?: string | null; auditId?: string }>;
   Findings: InAudit;

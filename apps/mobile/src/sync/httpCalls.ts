@@ -7,11 +7,11 @@ import {
   Refusal,
   type ServerCalls,
 } from '@audit/contracts';
-import { gzipSync, strFromU8, strToU8 } from 'fflate';
+import { strFromU8 } from 'fflate';
 
 import type { HttpRequest, HttpResponse, SendHttp } from './ports.ts';
 
-const SIGN_IN_DEADLINE_MS = 10_000;
+export const SIGN_IN_DEADLINE_MS = 10_000;
 /** Long enough for a satellite link to drain what the system has already buffered. */
 const STALL_MS = 60_000;
 /** Below this, gzip saves less than a packet. */
@@ -45,17 +45,12 @@ function failureOf(response: HttpResponse): Refusal | LinkFailure {
   return new LinkFailure('bad_reply');
 }
 
-function content({ json, jpeg }: Call): Pick<HttpRequest, 'headers' | 'body'> {
+function content({ json, jpeg }: Call): Pick<HttpRequest, 'headers' | 'body' | 'gzip'> {
   if (jpeg) return { headers: { 'content-type': 'image/jpeg' }, body: jpeg };
   if (json === undefined) return { headers: {} };
   const text = JSON.stringify(json);
-  const headers = { 'content-type': 'application/json' };
-  return text.length < GZIP_FROM_CHARACTERS
-    ? { headers, body: text }
-    : {
-        headers: { ...headers, 'content-encoding': 'gzip' },
-        body: gzipSync(strToU8(text), { level: 3 }),
-      };
+  const gzip = text.length >= GZIP_FROM_CHARACTERS;
+  return { headers: { 'content-type': 'application/json' }, body: text, gzip };
 }
 
 /** The server's calls over HTTP. Replies are as they came: `link.ts` holds them to their schemas. */
@@ -65,12 +60,12 @@ export function httpCalls(serverUrl: string, sendHttp: SendHttp): ServerCalls {
     const search = Object.entries(query)
       .flatMap(([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []))
       .join('&');
-    const { headers, body } = content(call);
+    const { headers, ...body } = content(call);
     const response = await sendHttp({
       method,
       url: `${serverUrl}${path}${search && '?'}${search}`,
       headers: token ? { ...headers, authorization: `Bearer ${token}` } : headers,
-      body,
+      ...body,
       expect,
       stallMs: STALL_MS,
       deadlineMs,

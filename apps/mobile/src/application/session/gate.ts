@@ -2,6 +2,7 @@ import { LinkFailure, SessionReply } from '@audit/contracts';
 
 import { putRecords } from '../../db/repositories/records.ts';
 import { getSetting, putSettings } from '../../db/repositories/settings.ts';
+import { SIGN_IN_DEADLINE_MS } from '../../sync/httpCalls.ts';
 import { isRefusal, verified } from '../../sync/link.ts';
 import { createSignal } from '../../sync/signal.ts';
 import type { Device } from '../device.ts';
@@ -13,6 +14,8 @@ import { serverAddress } from './serverAddress.ts';
 import { userStores } from './userStores.ts';
 
 export const CONNECTION_NEEDED = 'Connection needed for first sign-in';
+
+const PATIENCE_MS = 2000;
 
 export type KnownUser = Pick<Account, 'serverUrl' | 'email' | 'displayName'>;
 
@@ -72,13 +75,16 @@ export function createGate(parts: AppParts): Gate {
     const cached = session;
     const before = state.get();
     if (!cached || before.phase !== 'locked') return;
-    setState({ ...before, askingServer: true });
-    try {
-      await cached.workspace.link.renew();
-      enter(cached);
-    } catch {
-      if (state.get().phase === 'locked') setState({ ...before, askingServer: false });
-    }
+    const stopWaiting = (): void => {
+      if (state.get() === before) setState({ ...before, askingServer: false });
+    };
+    // The answer still counts if it comes later, but the user can unlock meanwhile.
+    const cancel = device.clock.after(
+      before.canUnlock ? PATIENCE_MS : SIGN_IN_DEADLINE_MS,
+      stopWaiting,
+    );
+    await cached.workspace.link.renew().then(() => enter(cached), stopWaiting);
+    cancel();
   }
 
   async function start(): Promise<void> {

@@ -26,12 +26,12 @@ async function* rescueParts(
   yield ']}';
 }
 
-/** Shares unsent work as one file: all of it, or one change with the photos that it names. */
-export async function shareRescueFile(workspace: Workspace, changeId?: string): Promise<void> {
+/** Shares unsent work as one file: all of it, or one photo, or one change with its photos. */
+export async function shareRescueFile(workspace: Workspace, onlyId?: string): Promise<void> {
   const { store, device, userId, deviceId } = workspace;
   const [heading, photos] = await store.write(async (db) => {
     const unsent = await unsentWork(db);
-    const changes = unsent.changes.filter(({ id }) => changeId === undefined || id === changeId);
+    const changes = unsent.changes.filter(({ id }) => onlyId === undefined || id === onlyId);
     // The server may apply the file, so its changes must no longer be rewritten under their ids.
     const sentThroughSeq = Math.max(
       changes.at(-1)?.seq ?? 0,
@@ -52,7 +52,10 @@ export async function shareRescueFile(workspace: Workspace, changeId?: string): 
         ),
       ),
     };
-    return [file, unsent.photos.filter(({ id }) => changeId === undefined || named.includes(id))];
+    return [
+      file,
+      unsent.photos.filter(({ id }) => onlyId === undefined || id === onlyId || named.includes(id)),
+    ];
   });
   const name = `audit-rescue-${heading.createdAt.slice(0, 16).replace(':', '')}.json`;
   await device.sharing.file(name, 'application/json', rescueParts(workspace, heading, photos));

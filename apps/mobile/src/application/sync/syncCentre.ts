@@ -41,6 +41,7 @@ export type WaitingEntry = Readonly<{
 }>;
 
 export type SyncCentre = Readonly<{
+  state: SyncState;
   lastSyncAt: string | null;
   entries: readonly WaitingEntry[];
   /** Audits that were submitted before the server was restored, and that it no longer has as such. */
@@ -74,6 +75,7 @@ export async function syncCentre(db: Reader): Promise<SyncCentre> {
     state: syncStateOf([photo]),
   }));
   return {
+    state: syncStateOf([...changes, ...photos]),
     lastSyncAt: await getSetting(db, 'lastSyncAt'),
     entries: [...changeEntries, ...photoEntries],
     lostSubmits: audits.filter(

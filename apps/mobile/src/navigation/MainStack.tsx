@@ -1,0 +1,27 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
+import type { Routes } from '../screens/routes.ts';
+import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
+import { Tabs } from './Tabs.tsx';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function MainStack({
+  hasOrganisation,
+}: Readonly<{ hasOrganisation: boolean }>): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {hasOrganisation ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="SwitchOrganisation" component={OrganisationPickerScreen} />
+        </>
+      ) : (
+        <Stack.Screen name="ChooseOrganisation" component={OrganisationPickerScreen} />
+      )}
+      <Stack.Screen name="SyncCentre" component={SyncCentreScreen} />
+    </Stack.Navigator>
+  );
+}
