@@ -118,9 +118,9 @@ export async function readStandards(
   options: ReadOptions = {},
 ): Promise<ImportedStandards> {
   const source = await fileSource(path);
-  const isJson = /^[\xef\xbb\xbf\xfe\xff\s\0]*[[{]/.test(
-    (await firstBytes(source)).toString('latin1'),
-  );
+  const isJson =
+    /\.json$/i.test(path) ||
+    /^[\xef\xbb\xbf\xfe\xff\s\0]*[[{]/.test((await firstBytes(source)).toString('latin1'));
   const { found, problems, notes } = await (isJson
     ? fromJson(source, options)
     : fromTable(path, options));

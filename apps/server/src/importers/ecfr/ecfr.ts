@@ -24,7 +24,8 @@ type Division = { element: XmlElement; heading: string; ownText: Block[] };
 function appendixName(typed: string, part: string | undefined): string {
   const [, name = typed, subpart = '', ownPart = part] =
     /^(.{1,200}?) (?:to|of) (?:(Subpart \S+) of )?Part (\S+)$/i.exec(typed) ?? [];
-  return [ownPart && `Part ${ownPart}`, subpart, name].filter(Boolean).join(' ');
+  const short = name.replace(/^(?:Special Federal Aviation Regulation|SFAR)(?: No\.)?/i, 'SFAR');
+  return [ownPart && `Part ${ownPart}`, subpart, short].filter(Boolean).join(' ');
 }
 
 function bodyOf(entry: XmlElement): Block[] {
@@ -101,7 +102,8 @@ export function ecfrReader(givenName: string): XmlVisitor & { result: () => Impo
     const reference = cited(isSection ? number : appendixName(number, part));
     if (divisions.length === 0) name ||= reference;
     historyCount += descendantsOf(element, ...HISTORY).length;
-    add(element, reference, heading.replace(`${number} `, ''), bodyOf(element));
+    const own = heading.startsWith(`${number} `) ? heading.slice(number.length + 1) : heading;
+    add(element, reference, own, bodyOf(element));
   }
 
   function divisionName({ element }: Division): string {

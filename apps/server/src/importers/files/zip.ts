@@ -1,4 +1,5 @@
 import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
 
 import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl';
 
@@ -43,7 +44,12 @@ export async function withArchive<Result>(
     size: entry.uncompressedSize,
     async *bytes() {
       try {
-        yield* await openEntry(entry);
+        let checksum = 0;
+        for await (const chunk of await openEntry(entry)) {
+          checksum = crc32(chunk, checksum);
+          yield chunk;
+        }
+        if (checksum !== entry.crc32) throw new Error(`${entry.fileName} fails its checksum`);
       } catch (error) {
         refuse(error);
       }

@@ -24,7 +24,8 @@ const LABEL = '\\d{1,3}(?:[a-z]|\\.\\d{1,2})?|[a-z](?:[.-]\\d)?|[a-z]{2,7}';
 const BRACKETED = new RegExp(`^\\( ?(${LABEL}) ?\\) ?`, 'i');
 const UNBRACKETED = /^(\d{1,3}|[a-z]|[ivx]{2,6})([.)]) /i;
 const DOTTED = /^\.(\d{1,3})(?![\d.]) ?/;
-const DECIMAL = /^([1-9]\d{0,2}(?:\.\d{1,3}){0,7})\.? (?=(.))/;
+/** An appendix puts its own name first, as in G135.2.1. */
+const DECIMAL = /^(?:[A-Z]\d{1,3}\.)?([1-9]\d{0,2}(?:\.\d{1,3}){0,7})\.? (?=(.))/;
 /** A heading, then the first marker of the next level: "Airframe ratings. (1) Class 1". */
 const RUN_IN = /^.{1,200}?[.:—–] ?(?=\((?:1|i|a|A)\)[ (])/;
 const ROMAN = /^(?=.)(xc|xl|l?x{0,3})(ix|iv|v?i{0,3})$/;

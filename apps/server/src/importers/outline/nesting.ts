@@ -38,6 +38,7 @@ const COST = {
 };
 const GUESSES_KEPT = 8;
 const DEEPEST = 12;
+const HIGHEST_START = 20;
 
 /** The small addend makes the innermost list win a tie. */
 function closingCost(levels: readonly Level[], from: number): number {
@@ -118,7 +119,9 @@ function spelledMove(guess: Guess, numbers: readonly number[], line: MarkedLine)
     indent: line.indent,
     isLocal: false,
   }));
-  return moved(guess, at, added, follows ? 0 : COST.gap);
+  // A list of "23.66 Climb" and "23.67 Descent" quotes other rules' numbers.
+  const isFarOff = (numbers.at(-1) ?? 0) > HIGHEST_START;
+  return moved(guess, at, added, follows ? 0 : COST.gap * (isFarOff ? 5 : 1));
 }
 
 function movesOf(guess: Guess, marker: Marker, line: MarkedLine): Guess[] {

@@ -16,7 +16,7 @@ export type Block = Readonly<{
   isTerm?: boolean;
 }>;
 
-const DEFINES = /^.{1,120}?\b(?:means|includes|has the (?:same )?meaning|is defined as)\b/;
+const DEFINES = /^.{1,120}?\b(?:means|has the (?:same )?meaning|is defined as)\b/;
 const BULLET = /^[•·▪◦—–-] /;
 
 function markedLines(blocks: readonly Block[]): Map<number, MarkedLine> {

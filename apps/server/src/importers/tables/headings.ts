@@ -28,9 +28,11 @@ export type Header<Field extends string> = Readonly<{
 
 /** "Item_No. (optional)" is "item no". */
 export function headingWords(heading: string): string {
-  return fold(oneLine(heading.slice(0, 200)).replace(/([a-z])([A-Z][a-z]|ID\b)/g, '$1 $2'))
+  return fold(
+    oneLine(heading.slice(0, 200).normalize('NFKC')).replace(/([a-z])([A-Z][a-z]|ID\b)/g, '$1 $2'),
+  )
     .replace(/(?<=.)\([^)]*\)/g, '')
-    .replace(/[#№]/g, ' no ')
+    .replace(/#/g, ' no ')
     .replace(/[^\p{L}\d§]+/gu, ' ')
     .trim();
 }

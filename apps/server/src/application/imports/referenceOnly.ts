@@ -1,0 +1,72 @@
+import type { Regulation, Standard } from '@audit/contracts';
+import { sortByReference, type Reading } from '@audit/domain';
+
+import { regulationsOf } from '../../db/repositories/content.ts';
+import type { Db } from '../../db/tables.ts';
+import { storeEdition } from '../setup/content.ts';
+import { referenceOnlyDocumentId, regulationId } from './ids.ts';
+import type { Library } from './library.ts';
+import type { Step } from './plan.ts';
+
+type Gathered = { standard: Standard; name: string; references: Map<string, string> };
+
+export type ReferenceOnlyEntries = Readonly<{
+  /** Returns the entry's id. */
+  add: (reading: Reading) => string;
+  documentNames: () => string[];
+  steps: (db: Db) => Promise<Step[]>;
+}>;
+
+/**
+ * Gathers what a checklist cites of documents that are not loaded. Imports never resolve against
+ * these entries, so they cannot stand in the way of the real text once it is loaded.
+ */
+export function referenceOnlyEntries(library: Library, declared: Standard): ReferenceOnlyEntries {
+  const { orgId } = library;
+  const documents = new Map<string, Gathered>();
+
+  async function stepFor(
+    db: Db,
+    documentId: string,
+    { standard, name, references }: Gathered,
+  ): Promise<Step[]> {
+    const latest = library.editions.find((edition) => edition.documentId === documentId);
+    const held = new Map(
+      (latest ? await regulationsOf(db, latest) : []).map(({ id, reference }) => [id, reference]),
+    );
+    if ([...references.keys()].every((id) => held.has(id))) return [];
+    const version = (latest?.version ?? 0) + 1;
+    const common = { standardId: standard.id, documentId, version };
+    const entries = [...new Map([...references, ...held])].map(([id, reference]): Regulation => ({
+      id,
+      ...common,
+      reference,
+      title: '',
+      kind: 'rule',
+      ruleId: null,
+      group: '',
+      text: '',
+      outline: [],
+    }));
+    const heading = { ...common, orgId, name, label: 'References only' };
+    return [(write) => storeEdition(write, heading, sortByReference(standard, entries))];
+  }
+
+  return {
+    add({ standardId, documentName: name, reference }) {
+      const standard = library.standards.find(({ id }) => id === standardId) ?? declared;
+      const documentId = referenceOnlyDocumentId(standard, orgId, name);
+      const document = documents.get(documentId) ?? { standard, name, references: new Map() };
+      const id = regulationId(standard, documentId, reference);
+      documents.set(documentId, document);
+      document.references.set(id, reference);
+      return id;
+    },
+    documentNames: () => [...documents.values()].map(({ name }) => name),
+    async steps(db) {
+      const steps: Step[] = [];
+      for (const [id, document] of documents) steps.push(...(await stepFor(db, id, document)));
+      return steps;
+    },
+  };
+}
