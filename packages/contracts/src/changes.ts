@@ -35,21 +35,36 @@ export type AnswerPayload = Type.Static<typeof AnswerPayload>;
 /** A form that was left blank may send an empty string for null. */
 const BlankOrId = Type.Optional(Nullable(Type.Union([Id, Type.Literal('')])));
 
+const finding = Finding.properties;
 export const FindingPayload = Type.Object({
-  ...Type.Partial(Type.Omit(Finding, ['authorId', 'serverWorkflowId', 'rev'])).properties,
   auditId: Id,
-  title: Type.String(),
+  title: finding.title,
+  id: Type.Optional(Id),
+  number: Type.Optional(finding.number),
   itemId: BlankOrId,
+  itemIds: Type.Optional(finding.itemIds),
+  requirement: Type.Optional(finding.requirement),
+  evidence: Type.Optional(finding.evidence),
+  description: Type.Optional(finding.description),
+  level: Type.Optional(finding.level),
   regulationId: BlankOrId,
+  citations: Type.Optional(finding.citations),
   categoryId: BlankOrId,
   departmentId: BlankOrId,
   locationId: BlankOrId,
+  proposedDue: Type.Optional(finding.proposedDue),
+  correctedOnSpot: Type.Optional(finding.correctedOnSpot),
+  repeat: Type.Optional(finding.repeat),
+  photoIds: Type.Optional(finding.photoIds),
+  photoNotes: finding.photoNotes,
+  state: Type.Optional(finding.state),
+  updatedAt: Type.Optional(Timestamp),
 });
 export type FindingPayload = Type.Static<typeof FindingPayload>;
 
-const inspection = Inspection.properties;
+const { authorId: _authorId, rev: _rev, ...inspection } = Inspection.properties;
 export const InspectionPayload = Type.Object({
-  ...Type.Omit(Inspection, ['authorId', 'rev']).properties,
+  ...inspection,
   id: Type.Optional(Id),
   notes: Type.Optional(inspection.notes),
   photoIds: Type.Optional(inspection.photoIds),
