@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
+import { ContentsScreen } from '../screens/library/ContentsScreen.tsx';
+import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
 import type { Routes } from '../screens/routes.ts';
 import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
 import { Tabs } from './Tabs.tsx';
@@ -17,6 +19,8 @@ export function MainStack({
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="SwitchOrganisation" component={OrganisationPickerScreen} />
+          <Stack.Screen name="Regulation" component={RegulationScreen} />
+          <Stack.Screen name="Contents" component={ContentsScreen} />
         </>
       ) : (
         <Stack.Screen name="ChooseOrganisation" component={OrganisationPickerScreen} />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon.tsx';
+import { LibraryScreen } from '../screens/library/LibraryScreen.tsx';
 import type { TabRoutes } from '../screens/routes.ts';
 import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
 import { typography } from '../theme/typography.ts';
@@ -36,6 +37,7 @@ export function Tabs(): ReactElement {
         ),
       })}
     >
+      <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Sync" component={SyncCentreScreen} />
     </Tab.Navigator>
   );

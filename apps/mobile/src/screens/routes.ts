@@ -1,10 +1,12 @@
-import type { Level } from '@audit/contracts';
+import type { Citation, Level } from '@audit/contracts';
 import type { ItemFilter } from '@audit/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+
+import type { RegulationPlace } from './library/places.ts';
 
 export type TabRoutes = {
   Audits: undefined;
@@ -26,11 +28,18 @@ export type Routes = {
   Checklist: InAudit &
     Readonly<{ sectionId?: string; itemId?: string; asList?: boolean; filter?: ItemFilter }>;
   /** With an audit, the text is that of the audit's pinned edition. */
-  Regulation: Readonly<{ regulationId: string; paragraph?: string | null; auditId?: string }>;
+  Regulation: RegulationPlace & Partial<InAudit>;
+  Contents: Readonly<{ documentId: string }> & Partial<InAudit>;
   Findings: InAudit;
-  /** Opens `findingId`, or else starts a finding from an item, an inspection or nothing. */
+  /** Opens `findingId`, or else starts a finding from an item, an inspection, a citation or nothing. */
   FindingEditor: InAudit &
-    Readonly<{ findingId?: string; itemId?: string; inspectionId?: string; level?: Level }>;
+    Readonly<{
+      findingId?: string;
+      itemId?: string;
+      inspectionId?: string;
+      level?: Level;
+      citation?: Citation;
+    }>;
   FindingReview: InAudit & Readonly<{ findingId?: string }>;
   ReadyToClose: InAudit;
   Submit: InAudit;

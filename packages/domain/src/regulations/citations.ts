@@ -1,6 +1,6 @@
 import { LIMITS, type Citation, type Regulation } from '@audit/contracts';
 
-import { shownReference } from './readings.ts';
+import { readingIn, REFERENCE_LENGTH, shownReference, type ReferenceRules } from './readings.ts';
 
 type Lines = Pick<Regulation, 'text' | 'outline'>;
 type Named = Pick<Regulation, 'id' | 'standardId' | 'reference'>;
@@ -16,6 +16,18 @@ export function citationOf(regulation: Named, paragraph: string | null = null): 
     paragraph,
     reference: shownReference({ reference, paragraph }),
   };
+}
+
+/** A reference that is not on the device, as a standard writes it; null if it is empty or too long. */
+export function typedCitation(standard: ReferenceRules, typed: string): Citation | null {
+  if (typed.length > REFERENCE_LENGTH) return null;
+  const reading = readingIn(standard, typed);
+  const { paragraph } = reading;
+  const reference = shownReference(reading);
+  const fits = reference.length <= REFERENCE_LENGTH && (paragraph ?? '').length <= LIMITS.label;
+  return reference && fits
+    ? { standardId: standard.id, regulationId: null, paragraph, reference }
+    : null;
 }
 
 function isWithin(path: string, parent: string): boolean {

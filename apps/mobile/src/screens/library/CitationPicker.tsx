@@ -1,0 +1,75 @@
+import type { Citation } from '@audit/contracts';
+import { useState, type ReactElement } from 'react';
+
+import { citedText } from '../../application/library/citedText.ts';
+import { FullScreen } from '../../components/FullScreen.tsx';
+import { useWorkspace } from '../../hooks/services.ts';
+import { Contents } from './Contents.tsx';
+import { LibraryHome } from './LibraryHome.tsx';
+import type { RegulationPlace } from './places.ts';
+import { RegulationViewer } from './viewer/RegulationViewer.tsx';
+
+export type PickedCitation = Readonly<{ citation: Citation; requirement: string }>;
+
+type Props = Readonly<{
+  auditId: string;
+  visible: boolean;
+  /** Followed by `onClose`. */
+  onPick(picked: PickedCitation): void;
+  onClose(): void;
+}>;
+
+type Stop = RegulationPlace | Readonly<{ documentId: string }>;
+
+const TITLE = 'Cite a regulation';
+
+/** The Library as one audit sees it, over the form that asked for a citation. */
+export function CitationPicker({ visible, ...props }: Props): ReactElement | null {
+  return visible ? <OpenPicker {...props} /> : null;
+}
+
+function OpenPicker({ auditId, onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
+  const { store } = useWorkspace();
+  const [query, setQuery] = useState('');
+  const [trail, setTrail] = useState<readonly Stop[]>([]);
+  const stop = trail.at(-1);
+  const scope = { auditId };
+  const open = (next: Stop): void => setTrail([...trail, next]);
+  const openContents = (documentId: string): void => open({ documentId });
+  const back = (): void => (stop ? setTrail(trail.slice(0, -1)) : onClose());
+
+  async function cite(citation: Citation): Promise<void> {
+    const requirement = await store.read((db) => citedText(db, auditId, citation));
+    onPick({ citation, requirement });
+    onClose();
+  }
+
+  return (
+    <FullScreen visible label={TITLE} onClose={back}>
+      {!stop ? (
+        <LibraryHome
+          title={TITLE}
+          scope={scope}
+          query={query}
+          onQuery={setQuery}
+          onOpen={open}
+          onContents={openContents}
+          onCite={cite}
+          onClose={onClose}
+        />
+      ) : 'documentId' in stop ? (
+        <Contents scope={scope} documentId={stop.documentId} onOpen={open} onBack={back} />
+      ) : (
+        <RegulationViewer
+          scope={scope}
+          place={stop}
+          onOpen={open}
+          onTurn={(place) => setTrail([...trail.slice(0, -1), place])}
+          onContents={openContents}
+          onCite={cite}
+          onBack={back}
+        />
+      )}
+    </FullScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useRef, type ReactElement } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
+
+import { radius, space } from '../../../theme/metrics.ts';
+import { usePalette } from '../../../theme/usePalette.tsx';
+import { MarkedText } from '../MarkedText.tsx';
+import { markingOf, type Reading } from './reading.ts';
+import type { TableBlock } from './textBlocks.ts';
+
+type Props = Readonly<{ block: TableBlock; reading: Reading }>;
+
+const LETTER_WIDTH = 8.5;
+/** In letters. A longer cell wraps. */
+const [NARROWEST, WIDEST] = [3, 22];
+
+export function Table({ block, reading }: Props): ReactElement {
+  const { card, divider, ground } = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const scroller = useRef<ScrollViewInstance>(null);
+  const widths = block.columnLengths.map(
+    (length) =>
+      Math.min(Math.max(length, NARROWEST), WIDEST) * LETTER_WIDTH * fontScale + 2 * space.md,
+  );
+
+  const at = reading.currentMatch?.start ?? -1;
+  const matchedColumn = block.rows
+    .map(({ cells }) =>
+      cells.findIndex(({ start, text }) => start <= at && at < start + text.length),
+    )
+    .find((column) => column >= 0);
+  const x = widths.slice(0, matchedColumn ?? 0).reduce((sum, width) => sum + width, 0);
+  // The list reuses this view for other tables, which must not inherit its position.
+  useEffect(() => {
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [x, block]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      horizontal
+      persistentScrollbar
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.frame, { borderColor: divider, backgroundColor: ground }]}
+      contentContainerStyle={styles.grown}
+    >
+      <View role="table" style={styles.grown}>
+        {block.rows.map(({ isHeader, cells }, row) => (
+          <View
+            key={row}
+            role="row"
+            style={[
+              styles.row,
+              row > 0 && { borderTopWidth: 1, borderTopColor: divider },
+              isHeader && { backgroundColor: card },
+            ]}
+          >
+            {widths.map((width, column) => {
+              const cell = cells[column];
+              return (
+                <View
+                  key={column}
+                  role={isHeader && cell?.text ? 'columnheader' : 'cell'}
+                  style={[styles.cell, { width }]}
+                >
+                  {cell && (
+                    <MarkedText
+                      {...markingOf(cell, reading)}
+                      links={reading.linksIn(cell)}
+                      onFollow={reading.onFollow}
+                      variant={isHeader ? 'label' : 'small'}
+                    />
+                  )}
+                </View>
+              );
+            })}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderWidth: 1, borderRadius: radius.field },
+  grown: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
+  cell: { flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.sm },
+});
