@@ -37,6 +37,9 @@ const zones = Object.entries(LAYERS).flatMap(([root, layers]) =>
   })),
 );
 
+const TYPEBOX_BUILDERS =
+  'Array Boolean Enum Integer Literal Null Object Optional Record String Union Unknown'.split(' ');
+
 const REACT = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-*'];
 
 function forbid(files, group, message) {
@@ -73,7 +76,17 @@ export default defineConfig([
   {
     // A schema and its type share one name, which tsc checks and this rule cannot tell apart.
     files: ['packages/contracts/**'],
-    rules: { '@typescript-eslint/no-redeclare': 'off' },
+    rules: {
+      '@typescript-eslint/no-redeclare': 'off',
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'Type',
+          allowProperties: TYPEBOX_BUILDERS,
+          message: "TypeBox's derived schemas, such as Partial, break under Expo's Babel preset.",
+        },
+      ],
+    },
   },
   forbid(
     ['packages/**'],

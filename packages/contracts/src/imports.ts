@@ -53,6 +53,8 @@ export type ImportedTaxon = Readonly<
 export type ImportedTaxonomy = ImportRemarks & Readonly<{ entries: readonly ImportedTaxon[] }>;
 
 const Words = Type.String({ minLength: 1, maxLength: LIMITS.label, pattern: '^[^\\x00-\\x1f]+$' });
+const SomeWords = Type.Optional(Words);
+const SomePeriod = Type.Optional(Period);
 const CLOSED = { additionalProperties: false };
 
 /** What is left out stays as it is. */
@@ -61,9 +63,9 @@ export const StandardChanges = Type.Object(
     code: Type.String({ minLength: 1, maxLength: 60 }),
     title: Type.Optional(Words),
     levelWords: Type.Optional(
-      Type.Partial(Type.Object({ level1: Words, level2: Words, observation: Words }), CLOSED),
+      Type.Object({ level1: SomeWords, level2: SomeWords, observation: SomeWords }, CLOSED),
     ),
-    periods: Type.Optional(Type.Partial(Type.Object({ level1: Period, level2: Period }), CLOSED)),
+    periods: Type.Optional(Type.Object({ level1: SomePeriod, level2: SomePeriod }, CLOSED)),
     references: Type.Optional(ReferenceStyle),
   },
   CLOSED,
