@@ -13,6 +13,8 @@ export type ErrorDetail = Type.Static<typeof ErrorDetail>;
 
 export const ErrorReply = Type.Object({ error: ErrorDetail });
 
+export const HealthReply = Type.Object({ status: Type.Literal('ok') });
+
 export const SignInRequest = Type.Object({
   email: Type.String({ maxLength: 320 }),
   password: Type.String({ maxLength: 1024 }),
@@ -152,6 +154,8 @@ export type SubmitReply = Type.Static<typeof SubmitReply>;
 
 /** The body of a submit's 409 `photos_missing`. */
 export const MissingPhotosReply = Type.Object({ error: ErrorDetail, photoIds: Type.Array(Id) });
+
+export const WorkflowsQuery = Type.Object({ orgId: Id });
 
 export const WorkflowsReply = Type.Object({ workflows: Type.Array(Workflow) });
 export type WorkflowsReply = Type.Static<typeof WorkflowsReply>;
