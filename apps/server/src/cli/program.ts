@@ -1,11 +1,12 @@
 import { Command, CommanderError } from 'commander';
 
 import { addAuditCommands } from './commands/audits.ts';
+import { addImportCommands } from './commands/imports.ts';
 import { addPeopleCommands } from './commands/people.ts';
 import { causeOf, createFrame, DEFAULT_DATA_DIR } from './frame.ts';
 import type { Terminal } from './terminal.ts';
 
-const COMMANDS = [addPeopleCommands, addAuditCommands];
+const COMMANDS = [addPeopleCommands, addImportCommands, addAuditCommands];
 
 /** Runs one call of `audit-server`, and returns its exit code. */
 export async function runCommand(args: readonly string[], terminal: Terminal): Promise<number> {

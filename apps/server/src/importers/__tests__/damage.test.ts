@@ -2,7 +2,7 @@ import { readFileSync, truncateSync } from 'node:fs';
 
 import { LIMITS, Refusal } from '@audit/contracts';
 import { expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readChecklist, readRegulations, readStandards, readTaxonomy } from '../index.ts';
 import { file, ownSample, workbookParts, zipped } from './files.ts';

@@ -91,17 +91,26 @@ testOnPublished("Part-ADR.OR agrees with EASA's own conversion, topic by topic",
     53, 80, 70,
   ]);
 
-  // The conversion drops tabs, no-break hyphens, bullets, pictures and footnotes.
-  const squeezed = (text: string) => text.replace(/[\s—-]/g, '');
+  // The conversion has no tabs, no-break hyphens, bullets, tables, pictures or footnotes, and only
+  // some of the lines that name a topic's source.
+  const squeezed = (lines: string[]) => lines.join('').replace(/[\s—-]/g, '');
   const rows = readFileSync(published('regulations/erules-part-adr-or-easa-output.csv'), 'utf8')
     .split(/#\r?\n/)
     .slice(1, -1)
     .map((line) => line.split('#'));
-  const theirs = [...Map.groupBy(rows, (row) => row[1]).values()].map((topic) =>
-    squeezed(topic.map((row) => row.slice(5).join('#')).join('')),
-  );
-  const ours = regulations.map(({ reference, title, text }) =>
-    squeezed(reference + title + text.replace(/^(?:Footnote: .*|\[Image not shown.*)$/gm, '')),
-  );
-  expect(ours).toEqual(theirs);
+  const topics = [...Map.groupBy(rows, (row) => row[1]).values()];
+  expect(topics).toHaveLength(regulations.length);
+  for (const [at, { reference, title, text, outline }] of regulations.entries()) {
+    const [heading, ...theirs] = topics[at].map((row) => row.slice(5).join('#'));
+    const ours = text
+      .split('\n')
+      .filter(
+        (line, index) =>
+          !/row|image/.test(outline[index].kind ?? '') && !line.startsWith('Footnote: '),
+      );
+    const hasSource = squeezed([theirs[0]]) === squeezed([ours[0]]);
+    expect(squeezed([reference, title, ...ours.slice(hasSource ? 0 : 1)])).toBe(
+      squeezed([heading, ...theirs]),
+    );
+  }
 });

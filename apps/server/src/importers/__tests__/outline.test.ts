@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { outlined } from '../outline/outline.ts';
 import { blocksOfCell } from '../outline/typedText.ts';

@@ -141,9 +141,9 @@ test('a column that cannot be told is settled by --column', async () => {
 });
 
 test('text that cannot be decoded is settled by --encoding', async () => {
-  const unmarked = file(Buffer.from(CLEAN, 'utf16le'));
+  const unmarked = file(Buffer.from('Question\nTidy?', 'utf16le'));
   await expect(readChecklist(unmarked)).rejects.toThrow('--encoding');
-  expect(await itemsIn(unmarked, { encoding: 'utf-16le' })).toEqual(ITEMS);
+  expect(await itemsIn(unmarked, { encoding: 'utf-16le' })).toEqual(['||Tidy?']);
   await expect(readChecklist(file(WINDOWS), { encoding: 'utf-8' })).rejects.toThrow(
     'not utf-8 text',
   );

@@ -2,7 +2,7 @@ import { fold } from '@audit/domain';
 
 import { unreadable } from '../files/source.ts';
 import { oneLine } from '../files/text.ts';
-import { columnIndex, columnLetters, type Row } from './sheet.ts';
+import { columnIndex, columnLetters, filledCells, type Row } from './sheet.ts';
 
 export type FieldRule = Readonly<{
   /** Patterns for its heading in plain lower-case words. The first that any column has is taken. */
@@ -61,8 +61,13 @@ function headerAt<Field extends string>(
     if (found.length > 0) columns.set(field, found);
     for (const column of found) free.delete(column);
   };
-  const cellsUnder = (column: number): string[] =>
-    rows.slice(at + 1).flatMap(({ cells }) => cells[column]?.trim() || []);
+  const cellsUnder = (column: number): string[] => {
+    // A row of one cell may be a section's title, which says nothing of its column.
+    const full = rows.slice(at + 1).filter((below) => filledCells(below).length > 1);
+    return (full.length > 0 ? full : rows.slice(at + 1)).flatMap(
+      ({ cells }) => cells[column]?.trim() || [],
+    );
+  };
 
   for (const field of fields) if (named[field]) take(field, namedColumns(row, named[field]));
   for (const field of fields.filter((one) => named[one] === undefined)) {
@@ -91,7 +96,7 @@ function headerAt<Field extends string>(
 }
 
 function merit({ columns, missing, row }: Header<string>): number {
-  const filled = row.cells.filter((cell) => cell?.trim()).length;
+  const filled = filledCells(row).length;
   return columns.size - 100 * missing.length + (missing.length > 0 ? Math.min(filled, 9) / 10 : 0);
 }
 

@@ -2,7 +2,7 @@ import type { ImportPlace, ImportProblem } from '@audit/contracts';
 
 import { oneLine } from '../files/text.ts';
 import { headingWords, type Header } from './headings.ts';
-import { columnLetters, type Row } from './sheet.ts';
+import { columnLetters, filledCells, type Row } from './sheet.ts';
 
 export type TableRecord<Field extends string> = Readonly<{
   place: ImportPlace;
@@ -23,9 +23,6 @@ export type Table<Field extends string> = Readonly<{
 }>;
 
 const FORMULA_ERROR = /^#(?:REF!|N\/A|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
-
-const filledCells = (row: Row): string[] =>
-  Object.values(row.cells).flatMap((cell) => cell?.trim() || []);
 
 export function tableOf<Field extends string>(
   rows: readonly Row[],

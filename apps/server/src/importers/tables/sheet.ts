@@ -24,3 +24,7 @@ export function columnLetters(index: number): string {
 export function columnIndex(letters: string): number {
   return [...letters].reduce((index, letter) => index * 26 + letter.charCodeAt(0) - 64, 0) - 1;
 }
+
+export function filledCells(row: Row): string[] {
+  return Object.values(row.cells).flatMap((cell) => cell?.trim() || []);
+}
