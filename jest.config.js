@@ -5,7 +5,8 @@ const PLAIN_NODE = [
 ];
 
 /** Published as ES modules only, which Jest has to transform. */
-const ESM_ONLY = 'fast-check|pure-rand|@noble/hashes|@scure/base|kysely|typebox|cookie';
+const ESM_ONLY =
+  'fast-check|pure-rand|@noble/hashes|@scure/base|kysely|typebox|cookie|content-disposition';
 
 const REACT_NATIVE_SOURCE =
   '@?(jest-)?(react-native|expo|react-navigation)[^/]*|@shopify|standard-navigation';
