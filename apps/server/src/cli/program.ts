@@ -3,10 +3,11 @@ import { Command, CommanderError } from 'commander';
 import { addAuditCommands } from './commands/audits.ts';
 import { addImportCommands } from './commands/imports.ts';
 import { addPeopleCommands } from './commands/people.ts';
+import { addServeCommands } from './commands/serve.ts';
 import { causeOf, createFrame, DEFAULT_DATA_DIR } from './frame.ts';
 import type { Terminal } from './terminal.ts';
 
-const COMMANDS = [addPeopleCommands, addImportCommands, addAuditCommands];
+const COMMANDS = [addServeCommands, addPeopleCommands, addImportCommands, addAuditCommands];
 
 /** Runs one call of `audit-server`, and returns its exit code. */
 export async function runCommand(args: readonly string[], terminal: Terminal): Promise<number> {

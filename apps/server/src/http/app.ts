@@ -15,6 +15,8 @@ export type HttpOptions = Readonly<{
   trustProxy?: string;
   /** Gets a JSON line for each request: method, path, address and status, but no header or body. */
   log?: Readonly<{ write(line: string): unknown }>;
+  /** `warn` leaves only faults in the log. */
+  logLevel?: 'info' | 'warn';
 }>;
 
 function addRoute(app: FastifyInstance, server: Server, route: Route): void {
@@ -68,7 +70,7 @@ export async function createHttpApp(
   options: HttpOptions = {},
 ): Promise<FastifyInstance> {
   const app = fastify({
-    logger: options.log ? { stream: options.log } : false,
+    logger: options.log ? { stream: options.log, level: options.logLevel ?? 'info' } : false,
     trustProxy: options.trustProxy ?? false,
     frameworkErrors: sendFailure,
     // The longest id, with every character escaped.
