@@ -18,6 +18,7 @@ import {
 import { recordsWhere } from '../../db/repositories/records.ts';
 import type { Db } from '../../db/tables.ts';
 import { storeAudit } from '../auditRecords.ts';
+import { isReferenceOnlyDocument } from '../imports/ids.ts';
 import type { Write } from '../server.ts';
 
 type AuditContent = Pick<
@@ -72,6 +73,8 @@ async function driftOf(db: Db, audit: Audit, newest: Checklist): Promise<DriftNo
   for (const edition of audit.editions) {
     const newer = latest.get(edition.documentId);
     if (!newer || newer.version === edition.version) continue;
+    // It grows whenever another checklist cites more of its document, which changes no text.
+    if (isReferenceOnlyDocument(edition.documentId)) continue;
     newerEditions.push({ name: newer.name, label: newer.label });
     amended.push(...(await amendedIn(db, edition, newer, citedIds(pinned))));
   }
