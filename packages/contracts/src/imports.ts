@@ -27,6 +27,8 @@ export type ImportedRegulation = Readonly<
 export type ImportedDocument = ImportRemarks &
   Readonly<{
     name: string;
+    /** Neither the user nor the content named it. */
+    isNamedAfterFile?: boolean;
     /** The issuer's words for the edition. */
     label: string | null;
     /** An issuer's own file, whose faults the user cannot mend. */

@@ -11,6 +11,7 @@ import {
   type ReadOptions,
   type Source,
 } from './files/source.ts';
+import { oneLine } from './files/text.ts';
 import { isXml, streamXml } from './files/xml.ts';
 import { isZip, withArchive } from './files/zip.ts';
 import { readRegulationTable } from './regulationTable.ts';
@@ -67,5 +68,6 @@ export async function readRegulations(
 ): Promise<ImportedDocument> {
   const document =
     (await readPublished(path, options)) ?? (await readRegulationTable(path, options));
-  return { ...document, name: options.document?.trim() || document.name };
+  const name = oneLine(options.document ?? '');
+  return name ? { ...document, name } : { ...document, isNamedAfterFile: !document.isPublished };
 }

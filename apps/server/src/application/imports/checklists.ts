@@ -30,10 +30,11 @@ export function importChecklist(
           problems.push({ place, message: cited.fault });
           continue;
         }
+        if (cited.note && !notes.includes(cited.note)) notes.push(cited.note);
         const regulationId = cited.notLoaded
           ? referenceOnly.add(cited.notLoaded)
           : cited.citation.regulationId;
-        citations.set(`${regulationId} ${cited.citation.paragraph}`, {
+        citations.set(`${regulationId ?? cited.citation.reference} ${cited.citation.paragraph}`, {
           ...cited.citation,
           regulationId,
         });

@@ -7,32 +7,43 @@ import {
 } from '@audit/domain';
 
 import { regulationsOf } from '../../db/repositories/content.ts';
+import { documentStamps } from '../../db/repositories/importOrder.ts';
 import type { Db } from '../../db/tables.ts';
 import { isReferenceOnlyDocument } from './ids.ts';
 import type { Library } from './library.ts';
 
-/** One reference of a checklist: its citation, one into a document that is not loaded, or a fault. */
+/** One reference of a checklist. `notLoaded` is set where its document is not in the library. */
 export type Cited =
-  Readonly<{ citation: Citation; notLoaded?: Reading }> | Readonly<{ fault: string }>;
+  | Readonly<{ citation: Citation; notLoaded?: Reading; note?: string }>
+  | Readonly<{ fault: string }>;
 
 type Outcome = ReferenceOutcome<Regulation>;
 
 const MOST_WORDS = 12;
+const LONGEST_LIST = 300;
 
 /** "145.109(a), (b) and 145.211" as three references. */
 function spelledOut(typed: string): string[] {
   let last = '';
   return typed.split(/ ?(?:,(?: and)?|&|\band\b) ?/).map((piece) => {
     const paragraph = /(?: ?\(\w{1,6}\)){1,8}$/.exec(last);
-    const depth = piece.split('(').length - 1;
-    // "(2)" after "(a)(1)" takes the place of "(1)" alone.
-    const kept = paragraph?.[0].split(/(?=\()/).slice(0, /^\(\d/.test(piece) ? -depth : 0) ?? [];
-    last =
-      piece.startsWith('(') && paragraph
-        ? last.slice(0, paragraph.index) + kept.join('') + piece
-        : piece;
-    return last;
+    if (!paragraph || !piece.startsWith('(')) return (last = piece);
+    // "(2)" after "(a)(1)" takes the place of "(1)", and "(b)" that of "(a)(1)".
+    const markers = paragraph[0].trim().split(/ ?(?=\()/);
+    const sortOf = (marker: string): number =>
+      [/^\(\d/, /^\([A-Z]/, /^\([ivx]+\)/].findIndex((sort) => sort.test(marker));
+    const replaced = markers.findLastIndex((marker) => sortOf(marker) === sortOf(piece));
+    return (last = last.slice(0, paragraph.index) + markers.slice(0, replaced).join('') + piece);
   });
+}
+
+/** The CFR calls it "Appendix A to Part 43", without the title that its stored reference opens with. */
+function appendixSpellings(typed: string, editions: readonly Edition[]): string[] {
+  const [, own, appendix, part] =
+    /^(\d+ CFR )?(Appendix \S+) (?:to|of) (Part \d+)$/i.exec(typed) ?? [];
+  if (!part) return [];
+  const titles = own ? [own] : editions.flatMap(({ name }) => /^\d+ CFR /.exec(name)?.[0] ?? []);
+  return [...new Set(titles)].map((title) => `${title}${part} ${appendix}`);
 }
 
 /** Resolves against the newest edition of everything that the library holds. */
@@ -46,81 +57,99 @@ export async function citationReader(
   );
   const loaded: Regulation[][] = [];
   for (const edition of editions) loaded.push(await regulationsOf(db, edition));
+  const stamps = await documentStamps(db);
   const standards = [...library.standards.filter(({ id }) => id !== standard.id), standard];
   const resolver = createResolver({ standards, editions, regulations: loaded.flat() });
   const byId = new Map(editions.map((edition) => [edition.documentId, edition]));
   const editionOf = (outcome: Outcome): Edition | undefined =>
     outcome.status === 'resolved' ? byId.get(outcome.regulation.documentId) : undefined;
-  const isFormal = (typed: string): boolean =>
-    recogniseReference(
-      typed,
-      standards.filter(({ references }) => references.forms.length > 0),
-    ).length > 0;
 
-  /** An issuer's regulation may be loaded twice: an organisation's copy wins, then a part over its whole title. */
-  function sameRegulation(candidates: readonly Outcome[]): Outcome | undefined {
-    const reference = candidates[0]?.citation.reference ?? '';
-    const alike = candidates.every((one) => editionOf(one) && one.citation.reference === reference);
-    if (!alike || !/\p{L}/u.test(reference) || !isFormal(reference)) return undefined;
-    const rank = (outcome: Outcome): number =>
-      (editionOf(outcome)?.orgId ? 0 : 2 ** 31) + (editionOf(outcome)?.regulationCount ?? 0);
-    const [first, second] = candidates.toSorted((a, b) => rank(a) - rank(b)) as [Outcome, Outcome];
-    const textOf = (outcome: Outcome): string =>
-      outcome.status === 'resolved' ? outcome.regulation.text : '';
-    return editionOf(first)?.orgId !== editionOf(second)?.orgId || textOf(first) === textOf(second)
-      ? first
-      : undefined;
+  function resolved(typed: string): Citation[] {
+    const found = resolver.resolveDeclared(typed, standard.id);
+    return found.status === 'resolved' ? [found.citation] : [];
   }
 
-  function named(outcome: Outcome): string {
-    const code = standards.find(({ id }) => id === outcome.citation.standardId)?.code;
-    return `${outcome.citation.reference} (${[code, editionOf(outcome)?.name].filter(Boolean).join(', ')})`;
-  }
-
-  /** A loaded reference with words after it is a slip, not a document that is not loaded. */
-  function loadedStart(typed: string): Citation | undefined {
-    const words = typed.split(' ').slice(0, MOST_WORDS);
-    for (let count = words.length - 1; count > 0; count--) {
-      const found = resolver.resolveDeclared(words.slice(0, count).join(' '), standard.id);
-      if (found.status === 'resolved') return found.citation;
+  /** A named regulation can be loaded twice, as in a part and in its whole title. A bare "3.2" is a real doubt. */
+  function oneOf(typed: string, candidates: readonly Outcome[]): Cited {
+    const rank = (outcome: Outcome): number => {
+      const { orgId, documentId = '' } = editionOf(outcome) ?? {};
+      return (orgId ? 2 : 1) * (stamps.get(documentId) ?? 1);
+    };
+    const [best] = candidates.toSorted((a, b) => rank(b) - rank(a)) as [Outcome];
+    const { citation } = best;
+    const areCopies = candidates.every(
+      (one) => editionOf(one) && one.citation.reference === citation.reference,
+    );
+    const areOneStandard = candidates.every(
+      (one) => one.citation.standardId === citation.standardId,
+    );
+    if (
+      areCopies &&
+      /\p{L}{2}|\.\p{L}\./u.test(citation.reference) &&
+      (areOneStandard || / CFR /.test(citation.reference))
+    ) {
+      return {
+        citation,
+        note: `Of several loaded copies, "${editionOf(best)?.name}" is the one cited.`,
+      };
     }
-    return undefined;
+    const named = candidates.map((one) => {
+      const code = standards.find(({ id }) => id === one.citation.standardId)?.code;
+      return `${one.citation.reference} (${[code, editionOf(one)?.name].filter(Boolean).join(', ')})`;
+    });
+    return {
+      fault: `"${typed}" could be ${named.join(' or ')}. Put the standard's code or the document's name before it.`,
+    };
+  }
+
+  function lacking(typed: string, holder: string, nearest: Citation | null | undefined): Cited {
+    return {
+      fault: `"${typed}" is not in ${holder}.${nearest ? ` The nearest is ${nearest.reference}.` : ''}`,
+    };
   }
 
   function cite(typed: string): Cited {
     const found = resolver.resolveDeclared(typed, standard.id);
     if (found.status === 'unrecognised')
       return { fault: `"${typed.slice(0, 60)}" is not a reference.` };
-    const outcome = found.status === 'ambiguous' ? sameRegulation(found.candidates) : found;
-    if (!outcome) {
-      const candidates = found.status === 'ambiguous' ? found.candidates.map(named) : [];
-      return {
-        fault: `"${typed}" could be ${candidates.join(' or ')}. Put the standard's code or the document's name before it.`,
-      };
+    if (found.status === 'ambiguous') return oneOf(typed, found.candidates);
+    const { citation } = found;
+    if (found.status === 'resolved') return { citation };
+    const [appendix, rival] = appendixSpellings(typed, editions).flatMap(resolved);
+    if (appendix && !rival) return { citation: appendix };
+    const { reading } = found;
+    if (found.status === 'missing') {
+      // A whole document has no one regulation to open.
+      const isWhole = reading.reference === reading.documentName && !reading.paragraph;
+      return isWhole ? { citation } : lacking(typed, reading.documentName, found.nearest);
     }
-    const { citation } = outcome;
-    if (outcome.status === 'resolved') return { citation };
-    const nearest = outcome.status === 'missing' ? outcome.nearest : loadedStart(typed);
-    if (outcome.status === 'not_loaded' && !nearest)
-      return { citation, notLoaded: outcome.reading };
-    const holder =
-      outcome.status === 'missing' ? outcome.reading.documentName : 'the loaded documents';
-    return {
-      fault: `"${typed}" is not in ${holder}.${nearest ? ` The nearest is ${nearest.reference}.` : ''}`,
-    };
+    // A loaded reference with stray words after it is a slip, not another document.
+    const words = typed.split(' ').slice(0, MOST_WORDS);
+    const starts = words.slice(1).map((_, at) => words.slice(0, at + 1).join(' '));
+    const nearest = starts
+      .filter((start) => /\d/.test(start))
+      .flatMap(resolved)
+      .at(-1);
+    return nearest
+      ? lacking(typed, 'the loaded documents', nearest)
+      : { citation, notLoaded: reading };
+  }
+
+  function citeAll(typed: string): Cited[] {
+    const whole = cite(typed);
+    if (('citation' in whole && !whole.notLoaded) || typed.length > LONGEST_LIST) return [whole];
+    const pieces = spelledOut(typed);
+    const isReference = (piece: string): boolean =>
+      /\d/.test(piece) && resolved(piece).length + recogniseReference(piece, standards).length > 0;
+    // One AMC can be about several paragraphs, which its name then lists.
+    const isList =
+      pieces.length > 1 &&
+      pieces.every(isReference) &&
+      !/^(?:AMC|GM)[^,&]*(?:,|&|and) ?\(/i.test(typed);
+    return isList ? pieces.map(cite) : [whole];
   }
 
   const known = new Map<string, Cited[]>();
-  const isResolved = (cited: Cited): boolean => 'citation' in cited && !cited.notLoaded;
-  function citeAll(typed: string): Cited[] {
-    const whole = cite(typed);
-    if (isResolved(whole) || typed.length > 300) return [whole];
-    const pieces = spelledOut(typed);
-    const isList =
-      pieces.length > 1 &&
-      pieces.every((piece) => /\d/.test(piece) && (isFormal(piece) || isResolved(cite(piece))));
-    return isList ? pieces.map(cite) : [whole];
-  }
   return (typed) => {
     if (!known.has(typed)) known.set(typed, citeAll(typed));
     return known.get(typed) ?? [];

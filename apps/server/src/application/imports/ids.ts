@@ -16,7 +16,7 @@ export function nameKey(name: string): string {
   return (fold(name).match(/[\p{L}\p{N}]+/gu) ?? [name]).join(' ');
 }
 
-export function documentId(standard: Standard, orgId: string | null, name: string): string {
+export function documentIdOf(standard: Standard, orgId: string | null, name: string): string {
   return derivedId(standard.id, orgId ?? '', nameKey(name));
 }
 
@@ -26,7 +26,7 @@ export function referenceOnlyDocumentId(
   orgId: string | null,
   name: string,
 ): string {
-  return REFERENCE_ONLY + documentId(standard, orgId, name);
+  return REFERENCE_ONLY + documentIdOf(standard, orgId, name);
 }
 
 export function isReferenceOnlyDocument(id: string): boolean {

@@ -1,5 +1,5 @@
 import type { Regulation, Standard } from '@audit/contracts';
-import { sortByReference, type Reading } from '@audit/domain';
+import { recogniseReference, sortByReference, type Reading } from '@audit/domain';
 
 import { regulationsOf } from '../../db/repositories/content.ts';
 import type { Db } from '../../db/tables.ts';
@@ -7,6 +7,9 @@ import { storeEdition } from '../setup/content.ts';
 import { referenceOnlyDocumentId, regulationId } from './ids.ts';
 import type { Library } from './library.ts';
 import type { Step } from './plan.ts';
+
+/** One document for all that no standard's forms can read, or each stray remark would be its own. */
+const UNRECOGNISED = 'Other references';
 
 type Gathered = { standard: Standard; name: string; references: Map<string, string> };
 
@@ -24,6 +27,7 @@ export type ReferenceOnlyEntries = Readonly<{
 export function referenceOnlyEntries(library: Library, declared: Standard): ReferenceOnlyEntries {
   const { orgId } = library;
   const documents = new Map<string, Gathered>();
+  const names = new Set<string>();
 
   async function stepFor(
     db: Db,
@@ -53,8 +57,11 @@ export function referenceOnlyEntries(library: Library, declared: Standard): Refe
   }
 
   return {
-    add({ standardId, documentName: name, reference }) {
+    add({ standardId, documentName, reference }) {
       const standard = library.standards.find(({ id }) => id === standardId) ?? declared;
+      const name =
+        recogniseReference(reference, [standard]).length > 0 ? documentName : UNRECOGNISED;
+      names.add(documentName);
       const documentId = referenceOnlyDocumentId(standard, orgId, name);
       const document = documents.get(documentId) ?? { standard, name, references: new Map() };
       const id = regulationId(standard, documentId, reference);
@@ -62,7 +69,7 @@ export function referenceOnlyEntries(library: Library, declared: Standard): Refe
       document.references.set(id, reference);
       return id;
     },
-    documentNames: () => [...documents.values()].map(({ name }) => name),
+    documentNames: () => [...names],
     async steps(db) {
       const steps: Step[] = [];
       for (const [id, document] of documents) steps.push(...(await stepFor(db, id, document)));

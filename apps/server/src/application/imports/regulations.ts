@@ -1,5 +1,6 @@
 import {
   refuseProblems,
+  type Edition,
   type ImportedDocument,
   type ImportedRegulation,
   type Regulation,
@@ -8,11 +9,19 @@ import {
 import { recogniseReference, referenceKey, sortByReference } from '@audit/domain';
 
 import { regulationBodies } from '../../db/repositories/content.ts';
+import type { Db } from '../../db/tables.ts';
 import type { Server } from '../server.ts';
 import { storeEdition } from '../setup/content.ts';
-import { documentId, regulationId } from './ids.ts';
+import { documentIdOf, isReferenceOnlyDocument, regulationId } from './ids.ts';
 import { declaredStandard, openLibrary } from './library.ts';
-import { carryOut, isSameJson, listed, type ImportOptions, type ImportResult } from './plan.ts';
+import {
+  carryOut,
+  isSameJson,
+  listed,
+  type ImportOptions,
+  type ImportResult,
+  type Plan,
+} from './plan.ts';
 
 export type RegulationFigures = Readonly<{
   regulations: number;
@@ -77,6 +86,29 @@ function ruleFinder(
   };
 }
 
+/** Only an issuer's numbering is known to sort; a manual keeps the order that its author gave it. */
+function inOrder(
+  entries: ImportedRegulation[],
+  document: ImportedDocument,
+  standard: Standard,
+): ImportedRegulation[] {
+  const isSortable =
+    !document.isPublished &&
+    standard.references.forms.length > 0 &&
+    entries.every(({ reference }) => recogniseReference(reference, [standard]).length > 0);
+  return isSortable ? sortByReference(standard, entries) : entries;
+}
+
+async function holdsExactly(
+  db: Db,
+  edition: Edition,
+  regulations: readonly Regulation[],
+): Promise<boolean> {
+  if (edition.regulationCount !== regulations.length) return false;
+  const stored = await regulationBodies(db, edition);
+  return stored.every((body, at) => isSameJson(JSON.parse(body), regulations[at]));
+}
+
 export function importRegulations(
   server: Server,
   document: ImportedDocument,
@@ -85,60 +117,83 @@ export function importRegulations(
   return carryOut(server, options, async (db) => {
     const library = await openLibrary(db, options.orgId);
     const { orgId } = library;
-    const { standard, steps, notes } = declaredStandard(library, options.standard);
+    const { standard, steps, notes: standardNotes } = declaredStandard(library, options.standard);
     const { entries, repeats } = distinct(document, standard);
-    if (repeats.length > 0)
-      notes.push(`The file repeats these references, now marked as repeats: ${listed(repeats)}.`);
-
-    const id = documentId(standard, orgId, document.name);
-    const latest = library.editions.find((edition) => edition.documentId === id);
+    const notes = [...document.notes, ...standardNotes];
+    if (repeats.length > 0) notes.push(`The file repeats these references: ${listed(repeats)}.`);
     const ruleOf = ruleFinder(entries, standard);
-    // Only the issuer's own numbering is known to sort; a manual keeps the order that its author gave it.
-    const isSortable =
-      !document.isPublished &&
-      entries.every(({ reference }) => recogniseReference(reference, [standard]).length > 0) &&
-      standard.references.forms.length > 0;
-    const regulations = (isSortable ? sortByReference(standard, entries) : entries).map(
-      (entry): Regulation => {
+    const ordered = inOrder(entries, document, standard);
+
+    const recordsFor = ({
+      documentId,
+      version,
+    }: Pick<Edition, 'documentId' | 'version'>): Regulation[] =>
+      ordered.map((entry) => {
         const { reference, title, kind, group, text, outline } = entry;
         const rule = ruleOf(entry);
+        const id = regulationId(standard, documentId, reference);
+        const ruleId = rule ? regulationId(standard, documentId, rule.reference) : null;
         return {
-          id: regulationId(standard, id, reference),
+          id,
           standardId: standard.id,
-          documentId: id,
-          version: latest?.version ?? 0,
+          documentId,
+          version,
           reference,
           title,
           kind,
-          ruleId: rule ? regulationId(standard, id, rule.reference) : null,
+          ruleId,
           group,
           text,
           outline,
         };
-      },
-    );
-
-    const stored = latest && (await regulationBodies(db, latest));
-    const isSame =
-      stored?.length === regulations.length &&
-      regulations.every((regulation, at) => isSameJson(JSON.parse(stored[at] ?? ''), regulation));
-    const version = (latest?.version ?? 0) + (isSame ? 0 : 1);
-    const name = latest?.name ?? document.name;
-    if (!isSame) {
-      steps.push((write) => {
-        const label = document.label ?? write.now.slice(0, 10);
-        const heading = { documentId: id, version, standardId: standard.id, orgId, name, label };
-        return storeEdition(
-          write,
-          heading,
-          regulations.map((regulation) => ({ ...regulation, version })),
-        );
       });
-    }
-    return {
-      figures: { regulations: regulations.length, version, document: name },
-      notes: [...document.notes, ...notes],
+    const planOf = ({
+      version,
+      name,
+    }: Pick<Edition, 'version' | 'name'>): Plan<RegulationFigures> => ({
+      figures: { regulations: entries.length, version, document: name },
+      notes,
       steps,
+    });
+
+    const id = documentIdOf(standard, orgId, document.name);
+    const siblings = library.editions.filter(
+      (one) =>
+        one.standardId === standard.id &&
+        one.orgId === orgId &&
+        !isReferenceOnlyDocument(one.documentId),
+    );
+    const latest = siblings.find((edition) => edition.documentId === id);
+    if (latest && (await holdsExactly(db, latest, recordsFor(latest)))) return planOf(latest);
+    // A file saved under a new name may still be a document that is loaded.
+    for (const other of latest || !document.isNamedAfterFile ? [] : siblings) {
+      const records = recordsFor(other);
+      if (await holdsExactly(db, other, records)) return planOf(other);
+      const shared = await regulationBodies(
+        db,
+        other,
+        records.map((record) => record.id),
+      );
+      if (shared.length * 2 > records.length) {
+        notes.push(
+          `Most of its references are also in "${other.name}". If it is a new edition of that, import it with --document "${other.name}".`,
+        );
+      }
+    }
+
+    const next = {
+      documentId: id,
+      version: (latest?.version ?? 0) + 1,
+      name: latest?.name ?? document.name,
     };
+    steps.push((write) => {
+      const label = document.label ?? write.now.slice(0, 10);
+      return storeEdition(
+        write,
+        { ...next, standardId: standard.id, orgId, label },
+        recordsFor(next),
+      );
+    });
+    return planOf(next);
   });
 }
