@@ -4,7 +4,9 @@ import type { Static, TSchema } from 'typebox/type';
 import { Refusal, type RefusalCode } from './errors.ts';
 
 const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/;
-const TIME = /^.{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+/** The year keeps its four digits in any zone. */
+const TIME =
+  /^[1-8].{9}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
 function startsWithDay(text: string): boolean {
   if (!DAY.test(text)) return false;
