@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/Icon.tsx';
+import { AuditListScreen } from '../screens/audits/AuditListScreen.tsx';
 import { LibraryScreen } from '../screens/library/LibraryScreen.tsx';
 import type { TabRoutes } from '../screens/routes.ts';
+import { SettingsScreen } from '../screens/settings/SettingsScreen.tsx';
 import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
 import { typography } from '../theme/typography.ts';
 import { usePalette } from '../theme/usePalette.tsx';
@@ -37,8 +39,10 @@ export function Tabs(): ReactElement {
         ),
       })}
     >
+      <Tab.Screen name="Audits" component={AuditListScreen} />
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Sync" component={SyncCentreScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
