@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { AuditOverviewScreen } from '../screens/audits/AuditOverviewScreen.tsx';
+import { ChecklistScreen } from '../screens/checklist/ChecklistScreen.tsx';
 import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
 import { ContentsScreen } from '../screens/library/ContentsScreen.tsx';
 import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
@@ -19,6 +21,8 @@ export function MainStack({
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="SwitchOrganisation" component={OrganisationPickerScreen} />
+          <Stack.Screen name="AuditOverview" component={AuditOverviewScreen} />
+          <Stack.Screen name="Checklist" component={ChecklistScreen} />
           <Stack.Screen name="Regulation" component={RegulationScreen} />
           <Stack.Screen name="Contents" component={ContentsScreen} />
         </>

@@ -13,3 +13,6 @@ export * from './syncStates.ts';
 export * from './counted.ts';
 export * from './formats.ts';
 export * from './words.ts';
+export * from './itemFilters.ts';
+export * from './itemSearch.ts';
+export * from './tallies.ts';

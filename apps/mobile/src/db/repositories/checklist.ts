@@ -3,7 +3,13 @@ import type { ChecklistItem } from '@audit/contracts';
 import type { Reader } from '../store.ts';
 import { topics } from '../topics.ts';
 
-export type SectionHeading = Readonly<{ id: string; title: string; itemCount: number }>;
+/** `start` is the position of its first item. */
+export type SectionHeading = Readonly<{
+  id: string;
+  title: string;
+  itemCount: number;
+  start: number;
+}>;
 
 /** `position` counts from 0 across the whole checklist. */
 export type PlacedItem = ChecklistItem & Readonly<{ sectionId: string; position: number }>;
@@ -11,8 +17,9 @@ export type PlacedItem = ChecklistItem & Readonly<{ sectionId: string; position:
 export function sectionsOf(db: Reader, auditId: string): Promise<SectionHeading[]> {
   db.watch(topics.downloads);
   return db.all<SectionHeading>(
-    `SELECT id, title, item_count AS itemCount FROM checklist_section
-     WHERE audit_id = ? ORDER BY position`,
+    `SELECT id, title, item_count AS itemCount,
+       sum(item_count) OVER (ORDER BY position) - item_count AS start
+     FROM checklist_section WHERE audit_id = ? ORDER BY position`,
     [auditId],
   );
 }
@@ -49,4 +56,31 @@ export async function checklistItem(
 ): Promise<PlacedItem | null> {
   const [item] = await selectItems(db, 'audit_id = ? AND id = ?', [auditId, itemId]);
   return item ?? null;
+}
+
+/** In their order. The join keeps the cost to that of the items asked for. */
+export function checklistItemsBy(
+  db: Reader,
+  auditId: string,
+  column: 'id' | 'position',
+  wanted: readonly (string | number)[],
+): Promise<PlacedItem[]> {
+  const condition = `rowid IN (SELECT item.rowid FROM json_each(?2) CROSS JOIN checklist_item AS item
+    ON item.audit_id = ?1 AND item.${column} = value)`;
+  return selectItems(db, condition, [auditId, JSON.stringify(wanted)]);
+}
+
+/** Every item in order, with the standards that it cites. */
+export async function itemStandards(
+  db: Reader,
+  auditId: string,
+): Promise<Readonly<{ id: string; standardIds: string[] }>[]> {
+  db.watch(topics.downloads);
+  const rows = await db.all<{ id: string; cited: string }>(
+    `SELECT id, (SELECT json_group_array(DISTINCT value ->> 'standardId')
+       FROM json_each(body, '$.citations')) AS cited
+     FROM checklist_item WHERE audit_id = ? ORDER BY position`,
+    [auditId],
+  );
+  return rows.map(({ id, cited }) => ({ id, standardIds: JSON.parse(cited) }));
 }

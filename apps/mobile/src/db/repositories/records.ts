@@ -64,6 +64,20 @@ export async function serverCopies<Kind extends Entity>(
   return rows.map((row) => JSON.parse(row.body));
 }
 
+export async function serverCopiesById<Kind extends Entity>(
+  db: Reader,
+  entity: Kind,
+  ids: readonly string[],
+): Promise<RecordOf<Kind>[]> {
+  db.watch(topics.all(entity), ...ids.map((id) => topics.one(entity, id)));
+  const rows = await db.all<{ body: string }>(
+    `SELECT body FROM json_each(?) CROSS JOIN record ON record.id = value AND entity = ?
+     WHERE body IS NOT NULL`,
+    [JSON.stringify(ids), entity],
+  );
+  return rows.map((row) => JSON.parse(row.body));
+}
+
 export async function removeAuditRecords(db: Writer, auditId: string): Promise<void> {
   await db.run(
     'DELETE FROM record WHERE entity IN (SELECT value FROM json_each(?)) AND parent_id = ?',

@@ -25,6 +25,8 @@ export type Settings = {
   teamLastSynced: LastSynced;
   /** The last finding number that this device gave, by audit. */
   findingCounts: Record<string, number>;
+  /** The checklist item that the auditor was last at, and whether that screen was still open. */
+  stoppedAt: { auditId: string; position: number; asList: boolean; open: boolean } | null;
 
   themeMode: 'system' | 'light' | 'dark';
   photoQuality: 'small' | 'standard' | 'high';
@@ -47,6 +49,7 @@ const DEFAULTS: Readonly<Settings> = {
   lastSyncAt: null,
   teamLastSynced: {},
   findingCounts: {},
+  stoppedAt: null,
   themeMode: 'system',
   photoQuality: 'standard',
   photoUploads: 'always',

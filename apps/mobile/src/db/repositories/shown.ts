@@ -11,7 +11,7 @@ import {
   selectChanges,
   type PendingChange,
 } from './queue.ts';
-import { serverCopies, serverCopy } from './records.ts';
+import { serverCopies, serverCopiesById, serverCopy } from './records.ts';
 
 // What screens show: the server's copy with queued changes on top.
 
@@ -66,17 +66,13 @@ function groupedByEntityId(changes: readonly PendingChange[]): Map<string, Pendi
   return groups;
 }
 
-/** Those of one audit; for taxonomy, of one organisation. */
-export async function shownRecords<Kind extends Editable>(
+async function layeredAll<Kind extends Editable>(
   db: Reader,
-  entity: Kind,
-  parentId: string,
+  onServers: readonly RecordOf<Kind>[],
+  pending: readonly PendingChange[],
 ): Promise<Shown<Kind>[]> {
-  db.watch(topics.within(entity, parentId));
-  const copies = new Map((await serverCopies(db, entity, parentId)).map((copy) => [copy.id, copy]));
-  const queued = groupedByEntityId(
-    await selectChanges(db, 'entity = ? AND parent_id = ?', [entity, parentId]),
-  );
+  const copies = new Map(onServers.map((copy) => [copy.id, copy]));
+  const queued = groupedByEntityId(pending);
   const unsent = new Map((await unsentPhotos(db)).map((photo) => [photo.id, photo]));
   return [...new Set([...copies.keys(), ...queued.keys()])].flatMap((id) => {
     const onServer = copies.get(id) ?? null;
@@ -88,42 +84,69 @@ export async function shownRecords<Kind extends Editable>(
   });
 }
 
-async function withQueued(
+/** Those of one audit; for taxonomy, of one organisation. */
+export async function shownRecords<Kind extends Editable>(
   db: Reader,
-  onServer: Audit,
-  commands: readonly PendingChange[],
-): Promise<Audit> {
-  let audit = onServer;
-  if (audit.state === 'assigned' && (await hasAnswers(db, audit.id))) {
-    audit = auditAfterAnswer(audit);
-  }
+  entity: Kind,
+  parentId: string,
+): Promise<Shown<Kind>[]> {
+  db.watch(topics.within(entity, parentId));
+  const copies = await serverCopies(db, entity, parentId);
+  const pending = await selectChanges(db, 'entity = ? AND parent_id = ?', [entity, parentId]);
+  return layeredAll(db, copies, pending);
+}
+
+export async function shownRecordsById<Kind extends Editable>(
+  db: Reader,
+  entity: Kind,
+  ids: readonly string[],
+): Promise<Shown<Kind>[]> {
+  const copies = await serverCopiesById(db, entity, ids);
+  const pending = await selectChanges(db, 'subject IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids.map((id) => recordSubject(entity, id))),
+  ]);
+  return layeredAll(db, copies, pending);
+}
+
+function withQueued(onServer: Audit, started: boolean, commands: readonly PendingChange[]): Audit {
+  let audit = started ? auditAfterAnswer(onServer) : onServer;
   for (const { status, payload, createdAt } of commands) {
     if (status !== 'refused') audit = auditAfterCommand(audit, payload as AuditCommand, createdAt);
   }
   return audit;
 }
 
-async function hasAnswers(db: Reader, auditId: string): Promise<boolean> {
-  const [found] = await db.all(
-    `SELECT 1 FROM record WHERE entity = 'answer' AND parent_id = ?1
-     UNION ALL SELECT 1 FROM pending_change WHERE entity = 'answer' AND parent_id = ?1 LIMIT 1`,
-    [auditId],
+/** Which of the audits the server still has as assigned, though they have an answer. */
+async function startedAmong(db: Reader, audits: readonly Audit[]): Promise<Set<string>> {
+  const ids = audits.filter(({ state }) => state === 'assigned').map(({ id }) => id);
+  if (ids.length === 0) return new Set();
+  const rows = await db.all<{ id: string }>(
+    `SELECT value AS id FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM record WHERE entity = 'answer' AND parent_id = value)
+       OR EXISTS (SELECT 1 FROM pending_change WHERE subject > ? || value || ':'
+         AND subject < ? || value || ';' AND parent_id = value)`,
+    [JSON.stringify(ids), recordSubject('answer', ''), recordSubject('answer', '')],
   );
-  // Only the first answer changes the audit, so later taps need not wake whoever shows it.
-  if (!found) db.watch(topics.all('answer'), topics.within('answer', auditId));
-  return Boolean(found);
+  const started = new Set(rows.map(({ id }) => id));
+  // Only the first answer changes an audit, so later taps need not wake whoever shows it.
+  for (const id of ids) {
+    if (!started.has(id)) db.watch(topics.all('answer'), topics.within('answer', id));
+  }
+  return started;
 }
 
 export async function shownAudit(db: Reader, auditId: string): Promise<Audit | null> {
   const { record } = await serverCopy(db, 'audit', auditId);
-  return record && withQueued(db, record, await pendingCommands(db, auditId));
+  if (!record) return null;
+  const started = await startedAmong(db, [record]);
+  return withQueued(record, started.has(auditId), await pendingCommands(db, auditId));
 }
 
 export async function shownAudits(db: Reader, orgId: string): Promise<Audit[]> {
   const commands = groupedByEntityId(await selectChanges(db, `entity = 'audit'`));
-  const audits: Audit[] = [];
-  for (const audit of await serverCopies(db, 'audit', orgId)) {
-    audits.push(await withQueued(db, audit, commands.get(audit.id) ?? []));
-  }
-  return audits;
+  const audits = await serverCopies(db, 'audit', orgId);
+  const started = await startedAmong(db, audits);
+  return audits.map((audit) =>
+    withQueued(audit, started.has(audit.id), commands.get(audit.id) ?? []),
+  );
 }

@@ -1,0 +1,99 @@
+import { nextUnanswered, type ItemFilter } from '@audit/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import type { ChecklistOutline } from '../../application/checklist/outline.ts';
+import { IconButton } from '../../components/Button.tsx';
+import { useChecklist } from './checklistScope.ts';
+import type { Frame } from './ChecklistPage.tsx';
+import { ItemList } from './list/ItemList.tsx';
+import { NarrowingBar } from './NarrowingBar.tsx';
+import { SectionBar } from './SectionBar.tsx';
+import { OneByOne } from './single/OneByOne.tsx';
+import { positionsFrom, useNarrowing } from './useNarrowing.ts';
+import { useRememberedPlace } from './useRememberedPlace.ts';
+
+type Props = Readonly<{
+  outline: ChecklistOutline;
+  opensAsList: boolean;
+  opensFiltered: ItemFilter | null;
+}>;
+
+/** Where the auditor is in the checklist, and whether it shows one by one or as a list. */
+export function OpenChecklist({ outline, opensAsList, opensFiltered }: Props): ReactElement | null {
+  const { sections, total } = outline;
+  const { feed } = useChecklist();
+  // An object, so that going to the same item again scrolls the list back to it.
+  const [place, setPlace] = useState({ position: outline.opensAt });
+  const [asList, setAsList] = useState(opensAsList);
+  const narrowing = useNarrowing(total, opensFiltered);
+  const { workedAt, lastWorkedAt } = useRememberedPlace(place.position, asList);
+  const section = sections.findLast(({ start }) => start <= place.position);
+  const [start, count] = asList && section ? [section.start, section.itemCount] : [0, total];
+  const unnarrowed = useMemo(() => positionsFrom(start, count), [start, count]);
+  if (!section) return null;
+  const { matches } = narrowing;
+
+  function goTo(position: number): void {
+    workedAt(position);
+    setPlace({ position });
+  }
+
+  function goToUnanswered(): void {
+    const marks = feed.tally()?.marks;
+    // A list that was only just opened has not passed its first item yet.
+    const isFresh = asList && lastWorkedAt() === section?.start;
+    const next = marks && nextUnanswered(marks, total, lastWorkedAt() - (isFresh ? 1 : 0));
+    if (typeof next !== 'number') return;
+    if (!matches?.includes(next)) narrowing.close();
+    goTo(next);
+  }
+
+  function switchView(): void {
+    const at = lastWorkedAt();
+    goTo(matches?.includes(at) === false ? (matches[0] ?? at) : at);
+    setAsList(!asList);
+  }
+
+  function search(): void {
+    narrowing.open();
+    goTo(lastWorkedAt());
+    setAsList(true);
+  }
+
+  const frame: Frame = {
+    total,
+    actions: (
+      <>
+        {narrowing.isOpen ? (
+          <IconButton icon="filter-off-outline" label="Stop searching" onPress={narrowing.close} />
+        ) : (
+          <IconButton icon="magnify" label="Search and filter" onPress={search} />
+        )}
+        <IconButton
+          icon={asList ? 'card-text-outline' : 'format-list-bulleted'}
+          label={asList ? 'Show one by one' : 'Show as a list'}
+          onPress={switchView}
+        />
+      </>
+    ),
+    toolbar: narrowing.isOpen ? (
+      <NarrowingBar narrowing={narrowing} asList={asList} />
+    ) : (
+      <SectionBar sections={sections} section={section} onGoTo={goTo} />
+    ),
+  };
+  const shared = { frame, section, sequence: matches ?? unnarrowed, onGoTo: goTo };
+
+  return asList ? (
+    <ItemList
+      {...shared}
+      place={place}
+      narrowing={narrowing}
+      nextSection={sections[sections.indexOf(section) + 1]}
+      onWorkedAt={workedAt}
+      onNextUnanswered={goToUnanswered}
+    />
+  ) : (
+    <OneByOne {...shared} position={place.position} onNextUnanswered={goToUnanswered} />
+  );
+}

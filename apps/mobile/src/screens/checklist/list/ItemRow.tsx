@@ -1,0 +1,87 @@
+import type { ItemFilter } from '@audit/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card.tsx';
+import { Icon } from '../../../components/Icon.tsx';
+import { Tappable } from '../../../components/Tappable.tsx';
+import { Text } from '../../../components/Text.tsx';
+import { space, TARGET } from '../../../theme/metrics.ts';
+import type { Navigation } from '../../routes.ts';
+import { useChecklist, useItem } from '../checklistScope.ts';
+import { Citations } from '../Citations.tsx';
+import { ResultButtons } from '../ResultButtons.tsx';
+import type { Answering } from '../useAnswering.ts';
+import { ItemTags } from './ItemTags.tsx';
+
+type Props = Readonly<{
+  position: number;
+  index: number;
+  sequence: readonly number[];
+  filter: ItemFilter | null;
+  onAnswer: Answering['answer'];
+  onWorkedAt(position: number): void;
+}>;
+
+export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
+  const { position, index, sequence, filter, onAnswer, onWorkedAt } = props;
+  const navigation = useNavigation<Navigation>();
+  const { auditId, readOnlyBecause } = useChecklist();
+  const view = useItem(position, sequence, index);
+  if (!view) return <Card style={styles.unread}>{null}</Card>;
+  const { item, answer } = view;
+
+  function open(): void {
+    onWorkedAt(position);
+    navigation.push('Checklist', { auditId, itemId: item.id, filter: filter ?? undefined });
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Tappable
+        aria-label={`Item ${item.number}: ${item.question}`}
+        onPress={open}
+        style={styles.head}
+      >
+        <View style={styles.words}>
+          <Text>
+            <Text variant="strong" tone="quiet" style={styles.number}>
+              {item.number}
+            </Text>
+            {'  '}
+            {item.question}
+          </Text>
+          {answer?.comment ? (
+            <Text variant="small" tone="quiet" numberOfLines={2}>
+              “{answer.comment.trim()}”
+            </Text>
+          ) : null}
+        </View>
+        <Icon name="chevron-right" size={20} tone="quiet" />
+      </Tappable>
+      <Citations citations={item.citations} />
+      {!readOnlyBecause && (
+        <View style={item.citations.length === 0 && styles.apart}>
+          <ResultButtons
+            compact
+            itemNumber={item.number}
+            result={answer?.result ?? null}
+            onChoose={(result) => onAnswer(view, { result }).then(() => onWorkedAt(position))}
+          />
+        </View>
+      )}
+      <ItemTags view={view} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  // About a row's height, so that the list asks for no more rows than will fit.
+  unread: { height: 190 },
+  card: { padding: space.md, gap: 0 },
+  head: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  words: { flex: 1, gap: space.xs },
+  number: { lineHeight: 24 },
+  apart: { marginTop: space.sm },
+});

@@ -1,0 +1,61 @@
+import { LEVELS, type Finding, type Level, type Standard } from '@audit/contracts';
+
+import { levelWord } from '../regulations/standards.ts';
+import type { Progress } from './progress.ts';
+
+type Graded = Pick<Finding, 'level' | 'citations'>;
+
+export type LevelCount = Readonly<{ level: Level; word: string; count: number }>;
+
+/**
+ * Findings by level, in the words of each one's first citation, so a level can have several rows.
+ * A level with no findings has one, in the words of the audit's own standard.
+ */
+export function levelCounts(
+  findings: readonly Graded[],
+  standards: readonly Standard[],
+  ownStandardId: string | undefined,
+): LevelCount[] {
+  const byId = new Map(standards.map((standard) => [standard.id, standard]));
+  return LEVELS.flatMap((level) => {
+    const counts = new Map<string, number>();
+    for (const { citations } of findings.filter((finding) => finding.level === level)) {
+      const word = levelWord(byId.get(citations[0]?.standardId ?? ''), level);
+      counts.set(word, (counts.get(word) ?? 0) + 1);
+    }
+    if (counts.size === 0) counts.set(levelWord(byId.get(ownStandardId ?? ''), level), 0);
+    return [...counts].map(([word, count]) => ({ level, word, count }));
+  });
+}
+
+export type StandardTally = Progress & Readonly<{ standardId: string; findings: number }>;
+
+/** An item or finding counts for each standard that it cites, or else for the audit's first. */
+export function standardTallies(
+  standardIds: readonly string[],
+  items: readonly Readonly<{ standardIds: readonly string[]; isAnswered: boolean }>[],
+  findings: readonly Graded[],
+): StandardTally[] {
+  const blank = { answered: 0, total: 0, findings: 0 };
+  const tallies = new Map(standardIds.map((id) => [id, { ...blank }]));
+  function count(cited: readonly string[], field: keyof typeof blank): void {
+    for (const id of new Set(cited.length > 0 ? cited : standardIds.slice(0, 1))) {
+      const tally = tallies.get(id) ?? { ...blank };
+      tally[field] += 1;
+      tallies.set(id, tally);
+    }
+  }
+  for (const item of items) {
+    count(item.standardIds, 'total');
+    if (item.isAnswered) count(item.standardIds, 'answered');
+  }
+  for (const { citations } of findings) {
+    count(
+      citations.map(({ standardId }) => standardId),
+      'findings',
+    );
+  }
+  return [...tallies]
+    .map(([standardId, tally]) => ({ standardId, ...tally }))
+    .filter((tally) => tally.total + tally.findings > 0);
+}
