@@ -16,3 +16,5 @@ export * from './words.ts';
 export * from './itemFilters.ts';
 export * from './itemSearch.ts';
 export * from './tallies.ts';
+export * from './findingHints.ts';
+export * from './findingText.ts';

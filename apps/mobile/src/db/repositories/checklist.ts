@@ -84,3 +84,13 @@ export async function itemStandards(
   );
   return rows.map(({ id, cited }) => ({ id, standardIds: JSON.parse(cited) }));
 }
+
+/** Each item's number, by its id. */
+export async function itemNumbersOf(db: Reader, auditId: string): Promise<Map<string, string>> {
+  db.watch(topics.downloads);
+  const rows = await db.all<{ id: string; number: string }>(
+    `SELECT id, body ->> 'number' AS number FROM checklist_item WHERE audit_id = ?`,
+    [auditId],
+  );
+  return new Map(rows.map(({ id, number }) => [id, number]));
+}

@@ -25,6 +25,8 @@ export type Settings = {
   teamLastSynced: LastSynced;
   /** The last finding number that this device gave, by audit. */
   findingCounts: Record<string, number>;
+  /** Ids of the categories, departments and locations last chosen, the latest first. */
+  recentTaxonomy: string[];
   /** The checklist item that the auditor was last at, and whether that screen was still open. */
   stoppedAt: { auditId: string; position: number; asList: boolean; open: boolean } | null;
 
@@ -49,6 +51,7 @@ const DEFAULTS: Readonly<Settings> = {
   lastSyncAt: null,
   teamLastSynced: {},
   findingCounts: {},
+  recentTaxonomy: [],
   stoppedAt: null,
   themeMode: 'system',
   photoQuality: 'standard',
