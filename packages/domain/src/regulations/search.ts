@@ -1,11 +1,12 @@
 import type { Citation } from '@audit/contracts';
 
 import { fold } from './folding.ts';
+import { createRanking } from './ranking.ts';
 import { createResolver, type LoadedRegulations, type Resolver } from './resolver.ts';
 import type { Citable } from './shelf.ts';
 import { asPhrase, previewOfCitation, previewOfWords, type SearchPreview } from './snippets.ts';
 import { findTerm, termsOf, type Term } from './textMatches.ts';
-import { createWordIndex, type Passage, type WordIndex } from './wordIndex.ts';
+import { weighByIndex, weighByReading, type Passage, type Weigh } from './wordWeights.ts';
 
 export type SearchHit<Entry = Citable> = Readonly<{
   regulation: Entry;
@@ -29,6 +30,8 @@ export type LibrarySearch<Entry = Citable> = Readonly<{
     options?: Readonly<{ preferredStandardId?: string; limit?: number }>,
   ) => SearchResults<Entry>;
   resolver: () => Resolver<Entry>;
+  /** Builds one slice of the index that speeds up later searches. True once it is whole. */
+  indexSome: () => boolean;
 }>;
 
 const QUERY_LENGTH = 300;
@@ -36,7 +39,13 @@ const QUERY_LENGTH = 300;
 const PHRASE_DEPTH = 50;
 
 function passageOf({ reference, title, text }: Citable): Passage {
-  return { heading: `${reference} ${title}`, text };
+  const heading = `${reference} ${title}\n`;
+  return { folded: fold(heading + text), headingEnd: heading.length };
+}
+
+function once<Value>(make: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= make());
 }
 
 /** Costs nothing until it is asked. Keep it for as long as the loaded regulations stay the same. */
@@ -44,30 +53,30 @@ export function createLibrarySearch<Entry extends Citable>(
   loaded: LoadedRegulations<Entry>,
 ): LibrarySearch<Entry> {
   const { regulations } = loaded;
-  let index: WordIndex | undefined;
-  let built: Resolver<Entry> | undefined;
-  const resolver = (): Resolver<Entry> => (built ??= createResolver(loaded));
-  const foldedTexts = new Map<Entry, string>();
+  const resolver = once(() => createResolver(loaded));
+  const passages = once(() => regulations.map(passageOf));
+  const ranking = once(() => createRanking(passages()));
+  const indexing = once(() => weighByIndex(passages()));
+  let indexed: Weigh | undefined;
 
-  function holds(regulation: Entry, term: Term): boolean {
-    let folded = foldedTexts.get(regulation);
-    if (folded === undefined) {
-      folded = fold(`${passageOf(regulation).heading}\n${regulation.text}`);
-      foldedTexts.set(regulation, folded);
-    }
-    return findTerm(folded, term) !== null;
+  function indexSome(): boolean {
+    indexed ??= indexing().next().value ?? undefined;
+    return indexed !== undefined;
+  }
+
+  function holds(position: number, term: Term): boolean {
+    return findTerm(passages()[position]?.folded ?? '', term) !== null;
   }
 
   function byWords(terms: readonly Term[], wanted: number): Entry[] {
-    index ??= createWordIndex(regulations.map(passageOf));
     const phrases = terms.filter(({ words }) => words.length > 1);
     const whole = terms.length > 1 ? asPhrase(terms) : null;
     const [together, apart]: [Entry[], Entry[]] = [[], []];
     let count = 0;
-    for (const position of index(terms)) {
+    for (const position of ranking()(terms, indexed ?? weighByReading(passages()))) {
       const regulation = regulations[position];
-      if (!regulation || !phrases.every((phrase) => holds(regulation, phrase))) continue;
-      const isTogether = whole && count < PHRASE_DEPTH && holds(regulation, whole);
+      if (!regulation || !phrases.every((phrase) => holds(position, phrase))) continue;
+      const isTogether = whole && count < PHRASE_DEPTH && holds(position, whole);
       (isTogether ? together : apart).push(regulation);
       if (++count >= Math.max(wanted, PHRASE_DEPTH)) break;
     }
@@ -105,5 +114,5 @@ export function createLibrarySearch<Entry extends Citable>(
     return { hits: hits.slice(0, limit), more: hits.length > limit, absent };
   };
 
-  return { search, resolver };
+  return { search, resolver, indexSome };
 }

@@ -50,9 +50,19 @@ function termEnd(folded: string, { words, isOpen }: Term, start: number): number
   return isOpen ? skip(WORD_END, folded, at) : -1;
 }
 
+const phrasePatterns = new WeakMap<Term, RegExp>();
+
+function phrasePattern(term: Term): RegExp {
+  const pattern = phrasePatterns.get(term) ?? new RegExp(term.words.join(GAP.source));
+  phrasePatterns.set(term, pattern);
+  return pattern;
+}
+
 /** The next place where a term stands in folded text. */
 export function findTerm(folded: string, term: Term, from = 0): Span | null {
-  const [first = ''] = term.words;
+  const first = term.words[0] ?? '';
+  // Most passages lack the phrase, and one native search for it spares script every "the".
+  if (term.words.length > 1 && from === 0 && !phrasePattern(term).test(folded)) return null;
   for (let at = folded.indexOf(first, from); at >= 0; at = folded.indexOf(first, at + 1)) {
     const end = termEnd(folded, term, at);
     if (end >= 0) return { start: at, end };

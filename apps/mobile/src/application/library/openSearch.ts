@@ -3,6 +3,7 @@ import { createLibrarySearch, type LibrarySearch } from '@audit/domain';
 
 import { regulationsBetween } from '../../db/repositories/regulations.ts';
 import type { Store } from '../../db/store.ts';
+import type { Unsubscribe } from '../device.ts';
 import type { Workspace } from '../workspace.ts';
 import type { Holdings } from './holdings.ts';
 
@@ -12,6 +13,9 @@ export type Search = LibrarySearch<Regulation>;
 const REGULATIONS_PER_READ = 100;
 /** That of the Library tab, and that of the audit in hand where its editions differ. */
 const SEARCHES_KEPT = 2;
+
+/** Lets the screen finish opening first. */
+const INDEX_AFTER_MS = 500;
 
 const kept = new WeakMap<Store, Map<string, Promise<Search>>>();
 
@@ -27,6 +31,14 @@ async function loadRegulations(store: Store, editions: readonly Edition[]): Prom
     }
   }
   return regulations;
+}
+
+/** A search works at once, and gets faster as its index is built between the user's taps. */
+export function indexInBackground({ device }: Workspace, search: Search): Unsubscribe {
+  let cancel = device.clock.after(INDEX_AFTER_MS, function slice() {
+    if (!search.indexSome()) cancel = device.clock.after(0, slice);
+  });
+  return () => cancel();
 }
 
 /** Equal for holdings that one search can serve. */

@@ -1,7 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { Holdings } from '../../application/library/holdings.ts';
-import { openSearch, searchKey, type Search } from '../../application/library/openSearch.ts';
+import {
+  indexInBackground,
+  openSearch,
+  searchKey,
+  type Search,
+} from '../../application/library/openSearch.ts';
 import { useWorkspace } from '../../hooks/services.ts';
 import type { Live } from '../../hooks/useLive.ts';
 
@@ -17,7 +22,7 @@ export function useSearch(holdings: Holdings): Live<Search> {
   useEffect(() => {
     let isWanted = true;
     openSearch(workspace, holdings).then(
-      (search) => isWanted && setOutcome({ key, search }),
+      (opened) => isWanted && setOutcome({ key, search: opened }),
       (error: unknown) => isWanted && setOutcome({ key, error }),
     );
     return () => {
@@ -26,8 +31,11 @@ export function useSearch(holdings: Holdings): Live<Search> {
   }, [workspace, holdings, key, attempt]);
 
   const current = outcome?.key === key ? outcome : undefined;
+  const search = current?.search;
+  useEffect(() => search && indexInBackground(workspace, search), [workspace, search]);
+
   return {
-    value: current?.search,
+    value: search,
     latest: outcome?.search,
     error: current?.error,
     retry: () => setAttempt((count) => count + 1),
