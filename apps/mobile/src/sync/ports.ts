@@ -31,7 +31,7 @@ export type HttpRequest = Readonly<{
   url: string;
   headers: Readonly<Record<string, string>>;
   body?: string | Uint8Array;
-  /** Sends a text body gzipped, with its `Content-Encoding`. Phones do that natively. */
+  /** Sends a text body gzipped, with its `Content-Encoding`. */
   gzip?: boolean;
   expect: 'text' | 'bytes';
   /** Gives up once no byte has moved, either way, for this long. */

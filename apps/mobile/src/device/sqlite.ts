@@ -1,0 +1,14 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { SqlConnection } from '../application/device.ts';
+
+export async function openSqlite(name: string, pragmas: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
+  await database.execAsync(`PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; ${pragmas}`);
+  return {
+    script: (sql) => database.execAsync(sql),
+    run: async (sql, values = []) => void (await database.runAsync(sql, [...values])),
+    all: (sql, values = []) => database.getAllAsync(sql, [...values]),
+    close: () => database.closeAsync(),
+  };
+}
