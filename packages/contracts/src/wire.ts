@@ -152,8 +152,8 @@ export const SubmitReply = Type.Object({
 });
 export type SubmitReply = Type.Static<typeof SubmitReply>;
 
-/** The body of a submit's 409 `photos_missing`. */
-export const MissingPhotosReply = Type.Object({ error: ErrorDetail, photoIds: Type.Array(Id) });
+/** What a submit's `photos_missing` carries beside its error. */
+export const MissingPhotos = Type.Object({ photoIds: Type.Array(Id) });
 
 export const WorkflowsQuery = Type.Object({ orgId: Id });
 

@@ -3,10 +3,13 @@ import type { ReactElement } from 'react';
 
 import { AuditOverviewScreen } from '../screens/audits/AuditOverviewScreen.tsx';
 import { ChecklistScreen } from '../screens/checklist/ChecklistScreen.tsx';
+import { ReadyToCloseScreen } from '../screens/closing/ReadyToCloseScreen.tsx';
+import { SubmitScreen } from '../screens/closing/SubmitScreen.tsx';
 import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
 import { ContentsScreen } from '../screens/library/ContentsScreen.tsx';
 import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
 import type { Routes } from '../screens/routes.ts';
+import { ConflictScreen } from '../screens/sync/ConflictScreen.tsx';
 import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
 import { Tabs } from './Tabs.tsx';
 
@@ -25,6 +28,9 @@ export function MainStack({
           <Stack.Screen name="Checklist" component={ChecklistScreen} />
           <Stack.Screen name="Regulation" component={RegulationScreen} />
           <Stack.Screen name="Contents" component={ContentsScreen} />
+          <Stack.Screen name="ReadyToClose" component={ReadyToCloseScreen} />
+          <Stack.Screen name="Submit" component={SubmitScreen} />
+          <Stack.Screen name="Conflict" component={ConflictScreen} />
         </>
       ) : (
         <Stack.Screen name="ChooseOrganisation" component={OrganisationPickerScreen} />

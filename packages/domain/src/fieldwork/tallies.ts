@@ -31,6 +31,13 @@ export function levelCounts(
 export type StandardTally = Progress & Readonly<{ standardId: string; findings: number }>;
 
 /** An item or finding counts for each standard that it cites, or else for the audit's first. */
+export function standardsCounted(
+  cited: readonly string[],
+  ofAudit: readonly string[],
+): Set<string> {
+  return new Set(cited.length > 0 ? cited : ofAudit.slice(0, 1));
+}
+
 export function standardTallies(
   standardIds: readonly string[],
   items: readonly Readonly<{ standardIds: readonly string[]; isAnswered: boolean }>[],
@@ -39,7 +46,7 @@ export function standardTallies(
   const blank = { answered: 0, total: 0, findings: 0 };
   const tallies = new Map(standardIds.map((id) => [id, { ...blank }]));
   function count(cited: readonly string[], field: keyof typeof blank): void {
-    for (const id of new Set(cited.length > 0 ? cited : standardIds.slice(0, 1))) {
+    for (const id of standardsCounted(cited, standardIds)) {
       const tally = tallies.get(id) ?? { ...blank };
       tally[field] += 1;
       tallies.set(id, tally);

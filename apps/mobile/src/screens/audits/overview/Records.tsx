@@ -9,6 +9,7 @@ import { LEVEL_LOOKS } from '../../../components/looks.ts';
 import { Tag } from '../../../components/Tag.tsx';
 import { space } from '../../../theme/metrics.ts';
 import type { Navigation } from '../../routes.ts';
+import { ReportRow } from './ReportRow.tsx';
 
 export function Records({ overview }: Readonly<{ overview: AuditOverview }>): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -41,6 +42,7 @@ export function Records({ overview }: Readonly<{ overview: AuditOverview }>): Re
         detail={inspectionCount === 0 ? 'None recorded' : `${inspectionCount} recorded`}
         onPress={() => navigation.navigate('Inspections', { auditId })}
       />
+      <ReportRow overview={overview} />
     </Card>
   );
 }
