@@ -8,11 +8,12 @@ import {
 } from '@audit/domain';
 
 import { downloadOf } from '../../db/repositories/downloads.ts';
-import { removeDraft } from '../../db/repositories/drafts.ts';
+import { draftsOf, putDraft, removeDraft } from '../../db/repositories/drafts.ts';
 import { enqueue } from '../../db/repositories/queue.ts';
 import { getSetting, putSettings } from '../../db/repositories/settings.ts';
 import { shownRecord, shownRecords } from '../../db/repositories/shown.ts';
 import type { Writer } from '../../db/store.ts';
+import { rememberChoices } from '../findings/taxonomy.ts';
 import type { Reader, Workspace } from '../workspace.ts';
 import { requireAccess } from './access.ts';
 import { queueRecord, releasePhotos, timeOfEdit } from './queueing.ts';
@@ -82,25 +83,48 @@ export function saveFinding(workspace: Workspace, form: FindingForm): Promise<Fi
   return workspace.store.write(async (db) => {
     const finding = await queueContent(workspace, db, form);
     await removeDraft(db, form.id);
+    await rememberChoices(db, [finding.categoryId, finding.departmentId, finding.locationId]);
     return finding;
   });
+}
+
+/** The fields that can be changed from outside the editor. */
+type Amendable = Pick<FindingContent, 'itemIds' | 'level' | 'proposedDue' | 'repeat'>;
+
+async function amend(
+  workspace: Workspace,
+  db: Writer,
+  current: Finding,
+  change: (fields: Amendable) => Partial<Amendable>,
+): Promise<Finding> {
+  const { id, auditId, rev: seenRev } = current;
+  // Unsaved typing gets the change too, or saving it later would take the change back.
+  const draft = (await draftsOf<Amendable>(db, 'finding', auditId)).find((kept) => kept.id === id);
+  if (draft) await putDraft(db, { ...draft, body: { ...draft.body, ...change(draft.body) } });
+  const content = { ...current, ...change(current) };
+  return queueContent(workspace, db, { id, auditId, content, seenRev });
 }
 
 /** Changes part of a finding as it stands, such as the items that it covers. */
 export function amendFinding(
   workspace: Workspace,
   id: string,
-  change: (current: Finding) => Partial<FindingContent>,
+  change: (fields: Amendable) => Partial<Amendable>,
+): Promise<Finding> {
+  return workspace.store.write(async (db) => amend(workspace, db, await existing(db, id), change));
+}
+
+/** Lets a finding cover one more item, in place of the unsaved one that was begun for that item. */
+export function linkItem(
+  workspace: Workspace,
+  link: Readonly<{ findingId: string; itemId: string; repeat: boolean; insteadOfId: string }>,
 ): Promise<Finding> {
   return workspace.store.write(async (db) => {
-    const current = await existing(db, id);
-    const content = { ...current, ...change(current) };
-    return queueContent(workspace, db, {
-      id,
-      auditId: current.auditId,
-      content,
-      seenRev: current.rev,
-    });
+    await removeDraft(db, link.insteadOfId);
+    return amend(workspace, db, await existing(db, link.findingId), ({ itemIds, repeat }) => ({
+      itemIds: [...new Set([...itemIds, link.itemId])],
+      repeat: repeat || link.repeat,
+    }));
   });
 }
 

@@ -51,3 +51,21 @@ export async function photoFile(
   );
   return fileName;
 }
+
+const lookups = new WeakMap<Workspace['store'], Map<string, Promise<string | null>>>();
+
+/** An address to show a photo at. A thumbnail and the viewer that ask at once share one fetch. */
+export function photoUri(
+  workspace: Workspace,
+  auditId: string,
+  id: string,
+): Promise<string | null> {
+  const running = lookups.get(workspace.store) ?? new Map<string, Promise<string | null>>();
+  const lookup =
+    running.get(id) ??
+    photoFile(workspace, auditId, id)
+      .then((name) => name && workspace.device.photos.displayUri(name))
+      .finally(() => running.delete(id));
+  lookups.set(workspace.store, running.set(id, lookup));
+  return lookup;
+}
