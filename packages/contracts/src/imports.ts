@@ -10,7 +10,7 @@ export type ImportPlace = Readonly<{ name: string; order: number }>;
 export type ImportProblem = Readonly<{ place: ImportPlace; message: string }>;
 
 /** A reader goes on past a bad row, so that one run can name every problem. */
-export type ImportRemarks = Readonly<{
+type ImportRemarks = Readonly<{
   problems: readonly ImportProblem[];
   /** What was left out or inferred. */
   notes: readonly string[];

@@ -11,7 +11,7 @@ import { isSameJson, type Plan } from './plan.ts';
 
 export type ChecklistFigures = Readonly<{ items: number; sections: number; version: number }>;
 
-export type ChecklistDraft = Readonly<{
+type ChecklistDraft = Readonly<{
   id: string;
   standardId: string;
   orgId: string | null;

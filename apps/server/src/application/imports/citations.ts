@@ -13,7 +13,7 @@ import { isReferenceOnlyDocument } from './ids.ts';
 import type { Library } from './library.ts';
 
 /** One reference of a checklist. `notLoaded` is set where its document is not in the library. */
-export type Cited =
+type Cited =
   | Readonly<{ citation: Citation; notLoaded?: Reading; note?: string }>
   | Readonly<{ fault: string }>;
 

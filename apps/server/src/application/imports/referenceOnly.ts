@@ -13,7 +13,7 @@ const UNRECOGNISED = 'Other references';
 
 type Gathered = { standard: Standard; name: string; references: Map<string, string> };
 
-export type ReferenceOnlyEntries = Readonly<{
+type ReferenceOnlyEntries = Readonly<{
   /** Returns the entry's id. */
   add: (reading: Reading) => string;
   documentNames: () => string[];

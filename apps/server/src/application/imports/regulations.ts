@@ -23,7 +23,7 @@ import {
   type Plan,
 } from './plan.ts';
 
-export type RegulationFigures = Readonly<{
+type RegulationFigures = Readonly<{
   regulations: number;
   version: number;
   document: string;

@@ -140,6 +140,12 @@ test('a checklist can have 20,000 items and no more', async () => {
   await expect(withItems(1_000_000)).rejects.toThrow('20,000 items');
 });
 
+test('endless empty rows are refused', async () => {
+  await expect(readChecklist(file(`Question\nTidy?${'\n'.repeat(3_000_000)}`))).rejects.toThrow(
+    '2,000,000 rows',
+  );
+});
+
 test("a cell in a sheet's far corner takes no room", async () => {
   const far = LIST['xl/worksheets/0.xml'].replace(
     '</sheetData>',

@@ -42,6 +42,8 @@ test.each<[string, string | Buffer]>([
     'title rows and empty rows',
     `sep=;\nAudit, 2027\n\n${separatedBy(';').replaceAll('\n', '\n;;;\n')}`,
   ],
+  ['ruled lines', `${CLEAN.replace('Tools,', '----,--,----,---\nTools,')}====`],
+  ['numbers kept as text', CLEAN.replace('1.2', '="1.2"')],
   ['an empty first column', CLEAN.replace(/^(?=.)/gm, ',')],
   ['other words for the headings', CLEAN.replace(/.*/, 'AREA,No.,Audit question *,Regulatory_Ref')],
   ['a section filled down', CLEAN.replace('Stores,1.2', ',1.2')],

@@ -86,10 +86,9 @@ export function erulesReader(): XmlVisitor & { result: () => ImportedDocument } 
         continue;
       }
       const place = { name: `Topic "${sourceTitle}" at line ${element.line}`, order: element.line };
-      const [first, ...rest] = (bodies.get(element.attributes['sdt-id']) ?? []).filter(
-        ({ text }) => text,
-      );
-      if (!first) {
+      const body = bodies.get(element.attributes['sdt-id']) ?? [];
+      const [first = { text: sourceTitle }, ...rest] = body.filter(({ text }) => text);
+      if (body.length === 0) {
         problems.push({
           place,
           message: `Its text (sdt-id ${element.attributes['sdt-id']}) is not in the file.`,

@@ -32,7 +32,7 @@ function entriesOf(zip: ZipFile): Promise<Entry[]> {
 export async function withArchive<Result>(
   path: string,
   name: string,
-  use: (archive: Archive) => Promise<Result>,
+  read: (archive: Archive) => Promise<Result>,
 ): Promise<Result> {
   const refuse = (error: unknown): never => {
     throw unreadable(`${name} is damaged and cannot be unpacked: ${(error as Error).message}`);
@@ -61,7 +61,7 @@ export async function withArchive<Result>(
       name,
       entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0),
     );
-    return await use(
+    return await read(
       new Map(entries.map((entry) => [entry.fileName.toLowerCase(), sourceOf(entry)])),
     );
   } finally {

@@ -1,4 +1,4 @@
-export type GridCell = Readonly<{ text: string; columns?: string; rows?: string }>;
+type GridCell = Readonly<{ text: string; columns?: string; rows?: string }>;
 
 const WIDEST_SPAN = 50;
 

@@ -9,6 +9,8 @@ import type { Row } from './sheet.ts';
 
 /** Tab comes first so that a file of one column keeps its commas. */
 export const SEPARATORS = ['\t', ',', ';', '|'];
+/** A spreadsheet may save all of its million rows, though nearly all are empty. */
+const MOST_ROWS = 2_000_000;
 const LONGEST_ROW = 16 * 2 ** 20;
 
 /** The rows read so far are returned even where the text then breaks off. */
@@ -30,7 +32,7 @@ export async function csvRows(
     max_record_size: LONGEST_ROW,
     on_record(cells: string[]) {
       number++;
-      if (rows.length > most) enough.abort();
+      if (rows.length > most || number > MOST_ROWS) enough.abort();
       else if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
       return null;
     },
@@ -39,6 +41,12 @@ export async function csvRows(
     await pipeline(Readable.from(textOf(source, encoding)), parser, { signal: enough.signal });
   } catch (error) {
     const { code, message } = error as CsvError;
+    if (number > MOST_ROWS) {
+      return {
+        rows,
+        failure: unreadable(`${source.name} has over 2,000,000 rows, empty ones included.`),
+      };
+    }
     if (enough.signal.aborted) return { rows };
     if (!code?.includes('CSV') && !code?.includes('QUOTE')) throw error;
     const causes: Partial<Record<typeof code, string>> = {

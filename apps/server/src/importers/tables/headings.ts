@@ -4,7 +4,7 @@ import { unreadable } from '../files/source.ts';
 import { oneLine } from '../files/text.ts';
 import { columnIndex, columnLetters, filledCells, type Row } from './sheet.ts';
 
-export type FieldRule = Readonly<{
+type FieldRule = Readonly<{
   /** Patterns for its heading in plain lower-case words. The first that any column has is taken. */
   headings: readonly string[];
   isRequired?: boolean;

@@ -22,6 +22,8 @@ export type Table<Field extends string> = Readonly<{
   notes: string[];
 }>;
 
+/** How exports stop a spreadsheet from turning 1.10 into a number. */
+const KEPT_AS_TEXT = /^="([^"]*)"$/;
 const FORMULA_ERROR = /^#(?:REF!|N\/A|NAME\?|VALUE!|DIV\/0!|NUM!|NULL!)$/;
 
 export function tableOf<Field extends string>(
@@ -42,7 +44,8 @@ export function tableOf<Field extends string>(
   const problems: ImportProblem[] = [];
 
   for (const row of rows) {
-    if (row.number <= header.row.number || repeatsHeader(row)) continue;
+    const isRuledLine = filledCells(row).every((cell) => /^[-–—_=*`~.]+$/.test(cell));
+    if (row.number <= header.row.number || isRuledLine || repeatsHeader(row)) continue;
     const place = { name: `Row ${row.number}`, order: row.number };
     const extra = isSeparated
       ? row.cells.findIndex((cell, at) => at >= header.row.cells.length && cell?.trim())
@@ -60,7 +63,9 @@ export function tableOf<Field extends string>(
       const columns = (header.columns.get(field) ?? []).filter(
         (column) => !continued || !isMerged(column),
       );
-      const cells = columns.map((column) => row.cells[column]?.trim() ?? '');
+      const cells = columns.map(
+        (column) => row.cells[column]?.trim().replace(KEPT_AS_TEXT, '$1') ?? '',
+      );
       const broken = cells.find((cell) => FORMULA_ERROR.test(cell));
       if (broken) problems.push({ place, message: `The ${field} is the formula error ${broken}.` });
       values[field] = [values[field], ...cells].filter(Boolean).join('\n');
