@@ -33,6 +33,7 @@ const GROUPS = {
   audit: 'plan audits and choose their teams',
   taxonomy: 'list categories, departments and locations, and accept proposed ones',
   export: 'write findings or a whole audit to files',
+  epoch: 'tell devices that the database was restored by other means',
 };
 
 export function createFrame(program: Command, terminal: Terminal): Frame {

@@ -1,7 +1,10 @@
 #!/usr/bin/env node
+import { enableCompileCache } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
-import { runCommand } from './program.ts';
+// The cache spares later calls most of their start-up, but only for what is loaded after it.
+enableCompileCache();
+const { runCommand } = await import('./program.ts');
 
 /** The package's build names its own folder here. */
 declare const PACKAGED_WEB_DIR: string | undefined;

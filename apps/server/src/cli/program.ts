@@ -3,11 +3,20 @@ import { Command, CommanderError } from 'commander';
 import { addAuditCommands } from './commands/audits.ts';
 import { addImportCommands } from './commands/imports.ts';
 import { addPeopleCommands } from './commands/people.ts';
+import { addRecoveryCommands } from './commands/recovery.ts';
+import { addResultCommands } from './commands/results.ts';
 import { addServeCommands } from './commands/serve.ts';
 import { causeOf, createFrame, DEFAULT_DATA_DIR } from './frame.ts';
 import type { Terminal } from './terminal.ts';
 
-const COMMANDS = [addServeCommands, addPeopleCommands, addImportCommands, addAuditCommands];
+const COMMANDS = [
+  addServeCommands,
+  addPeopleCommands,
+  addImportCommands,
+  addAuditCommands,
+  addResultCommands,
+  addRecoveryCommands,
+];
 
 /** Runs one call of `audit-server`, and returns its exit code. */
 export async function runCommand(args: readonly string[], terminal: Terminal): Promise<number> {
