@@ -6,6 +6,8 @@ import { ChecklistScreen } from '../screens/checklist/ChecklistScreen.tsx';
 import { ReadyToCloseScreen } from '../screens/closing/ReadyToCloseScreen.tsx';
 import { SubmitScreen } from '../screens/closing/SubmitScreen.tsx';
 import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
+import { InspectionFormScreen } from '../screens/inspections/InspectionFormScreen.tsx';
+import { InspectionsScreen } from '../screens/inspections/InspectionsScreen.tsx';
 import { ContentsScreen } from '../screens/library/ContentsScreen.tsx';
 import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
 import type { Routes } from '../screens/routes.ts';
@@ -28,6 +30,8 @@ export function MainStack({
           <Stack.Screen name="Checklist" component={ChecklistScreen} />
           <Stack.Screen name="Regulation" component={RegulationScreen} />
           <Stack.Screen name="Contents" component={ContentsScreen} />
+          <Stack.Screen name="Inspections" component={InspectionsScreen} />
+          <Stack.Screen name="InspectionForm" component={InspectionFormScreen} />
           <Stack.Screen name="ReadyToClose" component={ReadyToCloseScreen} />
           <Stack.Screen name="Submit" component={SubmitScreen} />
           <Stack.Screen name="Conflict" component={ConflictScreen} />

@@ -44,7 +44,8 @@ export type Routes = {
   ReadyToClose: InAudit;
   Submit: InAudit;
   Inspections: InAudit;
-  InspectionForm: InAudit & Readonly<{ inspectionId?: string }>;
+  /** A new inspection gets its id when its form opens, so a double tap makes one record. */
+  InspectionForm: InAudit & Readonly<{ inspectionId: string }>;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
