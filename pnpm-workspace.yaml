@@ -5,6 +5,9 @@ packages:
 # Metro and Expo's autolinking expect one flat node_modules.
 nodeLinker: hoisted
 
+# The root's `prepare` builds the package for `npm install git+...`, and a checkout has no use for it.
+ignoreScripts: true
+
 # Each of these ships a prebuilt binary, so none needs its install script.
 allowBuilds:
   '@parcel/watcher': false
