@@ -14,12 +14,21 @@ type Props = FieldWords &
     value: string;
     /** A counter shows near it. Text past it is kept, so that a paste loses nothing unseen. */
     limit?: number;
+    /** With `multiline`, it starts one line tall. */
+    compact?: boolean;
     ref?: Ref<ComponentRef<typeof TextInput>>;
   }>;
 
 const COUNTER_FROM = 0.8;
 
-export function TextField({ label, hint, error, limit = Infinity, ...input }: Props): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  limit = Infinity,
+  compact,
+  ...input
+}: Props): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const count = input.value.length >= limit * COUNTER_FROM ? characterCount(input.value) : 0;
@@ -49,6 +58,7 @@ export function TextField({ label, hint, error, limit = Infinity, ...input }: Pr
           fieldBox(palette, error, focused) as TextStyle,
           styles.input,
           input.multiline && styles.multiline,
+          input.multiline && !compact && styles.roomy,
           { color: palette.text, outlineColor: palette.tones.accent.ink },
         ]}
       />
@@ -60,8 +70,8 @@ const { fontFamily, fontSize } = typography.body;
 
 const styles = StyleSheet.create({
   input: { fontFamily, fontSize, paddingVertical: space.md },
+  roomy: { minHeight: 88 },
   multiline: {
-    minHeight: 88,
     textAlignVertical: 'top',
     // A phone's field grows with its text by itself; a browser's has to be told.
     ...Platform.select<object>({ web: { fieldSizing: 'content' } }),

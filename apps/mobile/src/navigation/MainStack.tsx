@@ -8,6 +8,9 @@ import { SubmitScreen } from '../screens/closing/SubmitScreen.tsx';
 import { OrganisationPickerScreen } from '../screens/entry/OrganisationPickerScreen.tsx';
 import { InspectionFormScreen } from '../screens/inspections/InspectionFormScreen.tsx';
 import { InspectionsScreen } from '../screens/inspections/InspectionsScreen.tsx';
+import { FindingEditorScreen } from '../screens/findings/FindingEditorScreen.tsx';
+import { FindingReviewScreen } from '../screens/findings/FindingReviewScreen.tsx';
+import { FindingsScreen } from '../screens/findings/FindingsScreen.tsx';
 import { ContentsScreen } from '../screens/library/ContentsScreen.tsx';
 import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
 import type { Routes } from '../screens/routes.ts';
@@ -32,6 +35,9 @@ export function MainStack({
           <Stack.Screen name="Contents" component={ContentsScreen} />
           <Stack.Screen name="Inspections" component={InspectionsScreen} />
           <Stack.Screen name="InspectionForm" component={InspectionFormScreen} />
+          <Stack.Screen name="Findings" component={FindingsScreen} />
+          <Stack.Screen name="FindingEditor" component={FindingEditorScreen} />
+          <Stack.Screen name="FindingReview" component={FindingReviewScreen} />
           <Stack.Screen name="ReadyToClose" component={ReadyToCloseScreen} />
           <Stack.Screen name="Submit" component={SubmitScreen} />
           <Stack.Screen name="Conflict" component={ConflictScreen} />

@@ -43,10 +43,17 @@ export function closeBlockers(
   return blockers;
 }
 
+/** "a level, a category and a regulation" */
+export function describeGaps(gaps: readonly FindingGap[]): string {
+  return gaps
+    .map((gap) => `a ${gap}`)
+    .join(', ')
+    .replace(/, (?!.*, )/, ' and ');
+}
+
 export function describeBlocker(blocker: CloseBlocker): string {
   if (blocker.kind === 'incomplete_finding') {
-    const needs = blocker.gaps.map((gap) => `a ${gap}`).join(', ');
-    return `Finding ${blocker.finding.number} needs ${needs.replace(/, (?!.*, )/, ' and ')}.`;
+    return `Finding ${blocker.finding.number} needs ${describeGaps(blocker.gaps)}.`;
   }
   return blocker.kind === 'unanswered'
     ? `Item ${blocker.item.number} is unanswered.`

@@ -81,7 +81,10 @@ async function queueContent(workspace: Workspace, db: Writer, form: FindingForm)
 /** Stores the finding as a draft. Saving a reviewed finding unchanged leaves it reviewed. */
 export function saveFinding(workspace: Workspace, form: FindingForm): Promise<Finding> {
   return workspace.store.write(async (db) => {
-    const finding = await queueContent(workspace, db, form);
+    // A restore zeroes the draft's rev, which a form that stayed open does not hear of.
+    const draft = (await draftsOf(db, 'finding', form.auditId)).find(({ id }) => id === form.id);
+    const seenRev = Math.min(form.seenRev, draft?.seenRev ?? Infinity);
+    const finding = await queueContent(workspace, db, { ...form, seenRev });
     await removeDraft(db, form.id);
     await rememberChoices(db, [finding.categoryId, finding.departmentId, finding.locationId]);
     return finding;

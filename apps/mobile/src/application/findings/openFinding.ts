@@ -95,10 +95,12 @@ async function prefilled(db: Reader, start: FindingStart): Promise<Partial<Findi
 
 /** What the editor opens on: unsaved work if there is any, or the finding, or a prefilled new one. */
 export async function openFinding(
-  db: Reader,
+  watching: Reader,
   start: FindingStart,
   { newId, today }: Readonly<{ newId: string; today: string }>,
 ): Promise<OpenedFinding> {
+  // From here on the form owns its content, so its own keystrokes are no reason to read again.
+  const db = { ...watching, watch() {} };
   const { auditId, findingId, level = 'level2' } = start;
   const originId = start.itemId ?? start.inspectionId ?? null;
   const unsaved = (await findingDrafts(db, auditId)).find(({ id, body }) =>

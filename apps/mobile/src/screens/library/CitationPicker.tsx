@@ -14,6 +14,8 @@ export type PickedCitation = Readonly<{ citation: Citation; requirement: string 
 type Props = Readonly<{
   auditId: string;
   visible: boolean;
+  /** Opens on this text instead of the Library. */
+  opensAt?: RegulationPlace;
   /** Followed by `onClose`. */
   onPick(picked: PickedCitation): void;
   onClose(): void;
@@ -28,15 +30,16 @@ export function CitationPicker({ visible, ...props }: Props): ReactElement | nul
   return visible ? <OpenPicker {...props} /> : null;
 }
 
-function OpenPicker({ auditId, onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
+function OpenPicker({ auditId, opensAt, onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
   const { store } = useWorkspace();
   const [query, setQuery] = useState('');
-  const [trail, setTrail] = useState<readonly Stop[]>([]);
+  const [trail, setTrail] = useState<readonly Stop[]>(opensAt ? [opensAt] : []);
   const stop = trail.at(-1);
   const scope = { auditId };
   const open = (next: Stop): void => setTrail([...trail, next]);
   const openContents = (documentId: string): void => open({ documentId });
-  const back = (): void => (stop ? setTrail(trail.slice(0, -1)) : onClose());
+  const back = (): void =>
+    trail.length > (opensAt ? 1 : 0) ? setTrail(trail.slice(0, -1)) : onClose();
 
   async function cite(citation: Citation): Promise<void> {
     const requirement = await store.read((db) => citedText(db, auditId, citation));
