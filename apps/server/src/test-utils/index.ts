@@ -1,7 +1,9 @@
 import { createStandIn, type StandIn, type StandInOptions } from './standIn.ts';
 import { seedWorld } from './world.ts';
 
+export { importRescue } from '../application/operations/rescue.ts';
 export { change } from '../application/server.ts';
+export { refreshAudits } from '../application/setup/auditContent.ts';
 export * from '../application/setup/audits.ts';
 export * from '../application/setup/content.ts';
 export * from '../application/setup/people.ts';

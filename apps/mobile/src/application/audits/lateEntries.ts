@@ -10,7 +10,7 @@ import type { Reader } from '../workspace.ts';
 type Words = Readonly<{ heading: string; lines: readonly string[] }>;
 
 export type LateWork = Words &
-  Readonly<{ id: string; author: string; receivedAt: string; photoIds: readonly string[] }>;
+  Readonly<{ id: string; author: string; receivedAt: string; photoIds: string[] }>;
 
 function wordsOf({ entity, record }: LateEntry, numbers: ReadonlyMap<string, string>): Words {
   if (!record) return { heading: `Asked to delete a ${entity}`, lines: [] };

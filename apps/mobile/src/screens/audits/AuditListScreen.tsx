@@ -116,5 +116,5 @@ function NoAudits({ onSync }: Readonly<{ onSync(): Promise<void> }>): ReactEleme
 
 const styles = StyleSheet.create({
   toolbar: { marginTop: -space.md, marginBottom: -space.xs },
-  header: { gap: space.md, paddingBottom: space.md, marginTop: -space.xs },
+  header: { gap: space.md, paddingBottom: space.md },
 });

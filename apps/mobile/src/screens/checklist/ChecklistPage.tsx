@@ -18,7 +18,9 @@ export function ChecklistPage({ total, children, ...page }: Props): ReactElement
   const { feed } = useChecklist();
   const answered = useAnswered();
   const error = useFeed((current) => current.error());
-  const subtitle = answered === undefined ? ' ' : `${answered} of ${total} done`;
+  // With longer figures, the last word would not fit beside the actions on a small phone.
+  const figures = `${answered} of ${total}${total < 100 ? ' done' : ''}`;
+  const subtitle = answered === undefined ? ' ' : figures;
   return (
     <Page {...page} title="Checklist" subtitle={subtitle} onBack={navigation.goBack}>
       {error ? <ErrorState message={messageOf(error)} onRetry={feed.reload} /> : children}

@@ -16,8 +16,8 @@ export function DownloadCard({ overview, download }: Props): ReactElement {
     <Card tone={online ? 'info' : 'warning'}>
       <Text variant="strong">{online ? 'Not on this device yet' : 'Download needed'}</Text>
       <Text variant="small">
-        {formatBytes(overview.download.bytesToFetch)} to fetch, and the checklist and its
-        regulations will open without a connection.
+        {formatBytes(overview.download.bytesToFetch)} to fetch. Then the checklist and its
+        regulations open without a connection.
       </Text>
       <Button
         tone="info"

@@ -8,6 +8,7 @@ import { Notice } from '../../../components/Notice.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useLive } from '../../../hooks/useLive.ts';
+import { PhotoField } from '../../photos/PhotoField.tsx';
 
 export function LateEntries({ auditId }: Readonly<{ auditId: string }>): ReactElement | null {
   const entries = useLive(lateWork, auditId).value ?? [];
@@ -24,7 +25,7 @@ export function LateEntries({ auditId }: Readonly<{ auditId: string }>): ReactEl
         action={{ label: 'Read what arrived', onPress: () => setReading(true) }}
       />
       <Sheet visible={reading} title="Late entries" onClose={close}>
-        {entries.map(({ id, heading, lines, author, receivedAt }) => (
+        {entries.map(({ id, heading, lines, author, receivedAt, photoIds }) => (
           <Card key={id}>
             <Text variant="strong">{heading}</Text>
             {lines.map((line, index) => (
@@ -32,6 +33,7 @@ export function LateEntries({ auditId }: Readonly<{ auditId: string }>): ReactEl
                 {line}
               </Text>
             ))}
+            <PhotoField auditId={auditId} photos={{ photoIds }} />
             <Text variant="small" tone="quiet">
               {author} · {formatTime(receivedAt)}
             </Text>

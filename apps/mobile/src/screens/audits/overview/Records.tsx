@@ -30,7 +30,7 @@ export function Records({ overview }: Readonly<{ overview: AuditOverview }>): Re
                 key={`${level}/${word}`}
                 {...LEVEL_LOOKS[level]}
                 {...(count === 0 && { tone: 'neutral' })}
-                label={`${word}: ${count}`}
+                label={`${count} × ${word}`}
               />
             ))}
           </View>

@@ -22,9 +22,14 @@ export function Heading({ overview }: Props): ReactElement {
       <Text role="heading" aria-level={2} variant="display">
         {audit.title}
       </Text>
-      <Text tone="quiet">
-        {[audit.site, formatDay(audit.plannedDate), standardCodes.join(', ')].join(' · ')}
-      </Text>
+      <View>
+        <Text tone="quiet">
+          {audit.site} · {formatDay(audit.plannedDate)}
+        </Text>
+        <Text variant="label" tone="quiet">
+          {standardCodes.join(' · ')}
+        </Text>
+      </View>
       <Row wrap>
         <Tag {...AUDIT_STATE_LOOKS[audit.state]} />
         <SyncTag state={sync} />

@@ -1,8 +1,9 @@
-import type { ItemFilter } from '@audit/domain';
+import { markOf, type ItemFilter } from '@audit/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../components/Button.tsx';
 import { Card } from '../../../components/Card.tsx';
 import { Icon } from '../../../components/Icon.tsx';
 import { Tappable } from '../../../components/Tappable.tsx';
@@ -61,15 +62,27 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
         <Icon name="chevron-right" size={20} tone="quiet" />
       </Tappable>
       <Citations citations={item.citations} />
-      {!readOnlyBecause && (
-        <View style={item.citations.length === 0 && styles.apart}>
-          <ResultButtons
-            compact
-            itemNumber={item.number}
-            result={answer?.result ?? null}
-            onChoose={(result) => onAnswer(view, { result }).then(() => onWorkedAt(position))}
-          />
-        </View>
+      {answer && markOf(answer).differs ? (
+        // Answering again settles it, which nobody should do without having seen both.
+        <Button
+          variant="tonal"
+          tone="warning"
+          icon="call-split"
+          label="Answers differ"
+          spokenLabel={`Answers differ on item ${item.number}. Compare them`}
+          onPress={open}
+        />
+      ) : (
+        !readOnlyBecause && (
+          <View style={item.citations.length === 0 && styles.apart}>
+            <ResultButtons
+              compact
+              itemNumber={item.number}
+              result={answer?.result ?? null}
+              onChoose={(result) => onAnswer(view, { result }).then(() => onWorkedAt(position))}
+            />
+          </View>
+        )
       )}
       <ItemTags view={view} />
     </Card>

@@ -1,4 +1,4 @@
-import { counted, markOf } from '@audit/domain';
+import { counted } from '@audit/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,6 @@ import { space } from '../../../theme/metrics.ts';
 import { useChecklist } from '../checklistScope.ts';
 import { findingLook, resultLook } from '../itemLooks.ts';
 
-const DIFFER: Look = { label: 'Answers differ', icon: 'call-split', tone: 'warning' };
 const NEEDS_FINDING: Look = { label: 'Needs a finding', icon: 'flag-outline', tone: 'danger' };
 const LAST_TIME: Look = { label: 'Finding last time', icon: 'history', tone: 'info' };
 
@@ -23,7 +22,6 @@ export function ItemTags({ view }: Readonly<{ view: ItemView }>): ReactElement |
   const photos = answer?.photoIds.length ?? 0;
   const looks: (Look | false)[] = [
     readOnlyBecause !== null && resultLook(answer?.result),
-    answer !== null && markOf(answer).differs && DIFFER,
     answer?.result === 'non_compliant' && findings.length === 0 && NEEDS_FINDING,
     ...findings.map(({ number, level }) => ({
       ...findingLook(level),

@@ -4,12 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ItemView } from '../../../application/checklist/itemViews.ts';
 import type { SectionHeading } from '../../../application/checklist/outline.ts';
+import { answerItem } from '../../../application/fieldwork/answers.ts';
+import { wordingStandard } from '../../../application/findings/auditFindings.ts';
 import { Field } from '../../../components/Field.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import { Row } from '../../../components/Row.tsx';
 import { Tag } from '../../../components/Tag.tsx';
 import { Text } from '../../../components/Text.tsx';
+import { useWorkspace } from '../../../hooks/services.ts';
 import { space } from '../../../theme/metrics.ts';
+import { PhotoField, type PhotoChange } from '../../photos/PhotoField.tsx';
 import { useChecklist } from '../checklistScope.ts';
 import { Citations } from '../Citations.tsx';
 import { resultLook } from '../itemLooks.ts';
@@ -28,15 +32,21 @@ type Props = Readonly<{
 /** Past this, the title's size would push the question off a small screen. */
 const LONG_QUESTION = 160;
 
+const NO_PHOTOS = { photoIds: [] };
+
 export function ItemDetail({ view, section, onChoose }: Props): ReactElement {
-  const { notes, readOnlyBecause } = useChecklist();
+  const workspace = useWorkspace();
+  const { auditId, notes, readOnlyBecause } = useChecklist();
   const { item, answer } = view;
-  const standard = notes.standards.find(({ id }) => id === item.citations[0]?.standardId);
+  const standard = wordingStandard(notes.standards, item.citations);
   const earlier = notes.earlier
     .get(item.id)
     ?.map(({ title, level, date }) =>
       [title, level && levelWord(standard, level), formatDay(date)].filter(Boolean).join(' · '),
     );
+  const changePhotos = (change: PhotoChange): Promise<unknown> =>
+    answerItem(workspace, { auditId, itemId: item.id, change, seenRev: answer?.rev ?? 0 });
+
   return (
     <>
       <View style={styles.question}>
@@ -62,7 +72,7 @@ export function ItemDetail({ view, section, onChoose }: Props): ReactElement {
         <Notice icon="history" title="Finding in the last audit" message={earlier.join('\n')} />
       )}
       <DifferingAnswers view={view} onChoose={onChoose} />
-      <ItemFindings view={view} onChoose={onChoose} />
+      <ItemFindings view={view} />
       {!readOnlyBecause ? (
         <CommentField view={view} />
       ) : answer?.comment ? (
@@ -70,6 +80,11 @@ export function ItemDetail({ view, section, onChoose }: Props): ReactElement {
           <Text selectable>{answer.comment}</Text>
         </Field>
       ) : null}
+      <PhotoField
+        auditId={auditId}
+        photos={answer ?? NO_PHOTOS}
+        onChange={readOnlyBecause ? null : changePhotos}
+      />
       <AnswerTrail view={view} onClear={() => onChoose({ result: null })} />
     </>
   );

@@ -5,18 +5,18 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { SectionHeading } from '../../../application/checklist/outline.ts';
 import { unsavedComment } from '../../../application/checklist/comments.ts';
-import { Button, IconButton } from '../../../components/Button.tsx';
+import { Button } from '../../../components/Button.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import type { PageScroller } from '../../../components/Page.tsx';
 import { LoadingState } from '../../../components/States.tsx';
 import { useWorkspace } from '../../../hooks/services.ts';
-import { space } from '../../../theme/metrics.ts';
 import { ChecklistPage, type Frame } from '../ChecklistPage.tsx';
 import { useChecklist, useItem } from '../checklistScope.ts';
 import { NextUnanswered } from '../NextUnanswered.tsx';
 import { ResultButtons } from '../ResultButtons.tsx';
 import { useAnswering, type Choice } from '../useAnswering.ts';
 import { ItemDetail } from './ItemDetail.tsx';
+import { StepButton } from './StepButton.tsx';
 
 type Props = Readonly<{
   frame: Frame;
@@ -69,7 +69,6 @@ export function OneByOne(props: Props): ReactElement {
     setTimeout(() => turn.current === mine && onGoTo(next), MOVE_ON_MS);
   }
 
-  const stepTo = (target: number | undefined) => () => target !== undefined && onGoTo(target);
   const footer = isTyping ? (
     <Button variant="tonal" label="Done" onPress={Keyboard.dismiss} />
   ) : (
@@ -84,12 +83,7 @@ export function OneByOne(props: Props): ReactElement {
         />
       )}
       <View style={styles.steps}>
-        <IconButton
-          icon="chevron-left"
-          label="Previous item"
-          disabled={previous === undefined}
-          onPress={stepTo(previous)}
-        />
+        <StepButton icon="chevron-left" label="Previous item" target={previous} onGoTo={onGoTo} />
         {!readOnlyBecause && (
           <NextUnanswered
             total={frame.total}
@@ -97,12 +91,7 @@ export function OneByOne(props: Props): ReactElement {
             style={styles.grow}
           />
         )}
-        <IconButton
-          icon="chevron-right"
-          label="Next item"
-          disabled={next === undefined}
-          onPress={stepTo(next)}
-        />
+        <StepButton icon="chevron-right" label="Next item" target={next} onGoTo={onGoTo} />
       </View>
     </>
   );
@@ -124,7 +113,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.xs,
+    gap: 6,
   },
   grow: { flex: 1 },
 });
