@@ -1,6 +1,5 @@
 import { checked, membershipId, Organisation, Refusal, type User } from '@audit/contracts';
 import type { Grants } from '@audit/domain';
-import { randomUUID } from 'node:crypto';
 
 import {
   findAccount,
@@ -16,6 +15,7 @@ import { deleteSessions } from '../../db/repositories/sessions.ts';
 import type { Db } from '../../db/tables.ts';
 import { permissionIn } from '../access.ts';
 import { hashPassword, normalEmail } from '../auth/passwords.ts';
+import { digest } from '../digest.ts';
 import { change, type Server, type Write } from '../server.ts';
 
 /** Such an id is safe in a path, and in the comma-separated lists of a query. */
@@ -68,8 +68,9 @@ export async function addUser(
   server: Server,
   user: NewUser,
 ): Promise<Pick<User, 'id' | 'email' | 'displayName'>> {
-  const { id = randomUUID() } = user;
   const [email, displayName] = [normalEmail(user.email), user.name.trim()];
+  // Derived, so that a user who is added again after a restore is still their device's user.
+  const { id = digest('user', email).slice(0, 32) } = user;
   if (!/^[^\s@,]+@[^\s@,]+$/.test(email))
     throw new Refusal('invalid', `"${user.email}" is no e-mail address.`);
   if (!displayName) throw new Refusal('invalid', 'The user needs a name.');

@@ -118,6 +118,15 @@ test('a backup replaces an earlier one, but never the database itself', async ()
   expect(await json('org list')).toHaveLength(1);
 });
 
+test('a user whom a restore lost is the same user when added again', async () => {
+  const { json } = commandOn(await testLocation());
+  const file = backupPath();
+  await json(`backup ${file}`);
+  const { id } = await json('user add ann@example.com --name Ann', 'a-password');
+  await json(`restore ${file}`);
+  expect(await json('user add Ann@example.com --name Ann', 'a-password')).toMatchObject({ id });
+});
+
 test('a new epoch tells devices, and keeps the data', async () => {
   const { json, as } = await commandBesideServer();
   const lead = await as('lead');
