@@ -1,3 +1,5 @@
+import { Refusal } from '@audit/contracts';
+import { statSync } from 'node:fs';
 import { mkdir, mkdtemp, open, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
@@ -19,6 +21,9 @@ export async function produceFile(
   path: string,
   produce: (draftPath: string) => Promise<void>,
 ): Promise<void> {
+  if (statSync(path, { throwIfNoEntry: false })?.isFile() === false) {
+    throw new Refusal('invalid', `${path} is a folder or a device. Name a file.`);
+  }
   await mkdir(dirname(path), { recursive: true });
   await withScratchDir(dirname(path), async (dir) => {
     const draft = join(dir, basename(path));

@@ -114,6 +114,7 @@ test('a backup replaces an earlier one, but never the database itself', async ()
   await json(`backup ${dir}/nightly`);
   expect(readdirSync(dir)).toEqual(['nightly']);
   expect(await failure(`backup ${dataDir}/audit.db`)).toContain('the database itself');
+  expect(await failure(`backup ${dir}`)).toContain('Name a file');
   await json(`restore ${dir}/nightly`);
   expect(await json('org list')).toHaveLength(1);
 });
