@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, type Dialect, type SqliteDatabase } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -35,10 +35,23 @@ function sqliteFile(dataDir: string): Sqlite.Database {
   return database;
 }
 
+/** Kysely prepares a statement for each query, which takes longer than running most of them. */
+function reusingStatements(database: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => void database.close(),
+    prepare(sql) {
+      const statement = statements.get(sql) ?? database.prepare(sql);
+      statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
 function dialectOf(location: DatabaseLocation): Dialect {
   if ('url' in location) return postgres(location.url);
   const database = 'sqlite' in location ? location.sqlite : sqliteFile(location.dataDir);
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: reusingStatements(database) });
 }
 
 /** Opens the database and brings its schema up to date. `destroy()` closes it. */
