@@ -62,6 +62,9 @@ export const FindingPayload = Type.Object({
 });
 export type FindingPayload = Type.Static<typeof FindingPayload>;
 
+/** A delete needs no payload. With this one, it leaves a tombstone even for an unknown finding. */
+export const DeletePayload = Type.Object({ auditId: Id });
+
 const { authorId: _authorId, rev: _rev, ...inspection } = Inspection.properties;
 export const InspectionPayload = Type.Object({
   ...inspection,
@@ -91,12 +94,17 @@ export const AuditCommand = Type.Object({
 });
 export type AuditCommand = Type.Static<typeof AuditCommand>;
 
+/** Ends the id of a refused change in a rescue file: the server would only repeat its refusal. */
+export const RESCUED_SUFFIX = '-rescued';
+
 /** A device's unsent work as one file, for when the server is out of reach. */
 export const RescueFile = Type.Object({
   format: Type.Literal('audit-rescue/1'),
   userId: Id,
   email: Type.String(),
   deviceId: Id,
+  /** The epoch that its revs belong to. */
+  epoch: Type.Optional(Id),
   createdAt: Timestamp,
   changes: Type.Array(Change),
   photos: Type.Array(Type.Object({ id: Id, auditId: Id, jpegBase64: Type.String() })),

@@ -51,8 +51,9 @@ const MIGRATIONS: readonly string[] = [
     payload TEXT,
     created_at TEXT NOT NULL,
     label TEXT NOT NULL,
-    accepted_at TEXT NOT NULL
+    accepted_at TEXT
   );
+  CREATE INDEX accepted_by_time ON accepted_change (accepted_at);
 
   CREATE TABLE photo (
     id TEXT PRIMARY KEY,

@@ -52,8 +52,8 @@ export function createSyncEngine(context: SyncContext, largestBatch?: number): S
   }
 
   async function exchangeText(): Promise<void> {
-    await pushChanges(context, batchSize, report);
-    await pullRecords(context, report);
+    do await pushChanges(context, batchSize, report);
+    while (await pullRecords(context, report));
   }
 
   async function syncOnce(): Promise<void> {

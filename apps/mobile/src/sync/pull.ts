@@ -1,5 +1,6 @@
 import { PulledRecords, type Entity, type PullQuery, type PullReply } from '@audit/contracts';
 
+import { dateAccepted } from '../db/repositories/outbox.ts';
 import { putRecords, removeZeroRevs } from '../db/repositories/records.ts';
 import { getSetting, putSettings } from '../db/repositories/settings.ts';
 import type { Reader, Writer } from '../db/store.ts';
@@ -27,29 +28,36 @@ function isLastPage(reply: PullReply): boolean {
 }
 
 /** A page commits with its cursor, so a kill neither skips nor half applies it. */
-async function applyPage(db: Writer, reply: PullReply, receivedAt: number): Promise<void> {
+async function applyPage(db: Writer, reply: PullReply, receivedAt: number): Promise<boolean> {
   for (const entity of ENTITIES) await putRecords(db, entity, reply.records[entity] ?? []);
-  await applyAccess(db, reply);
+  const leftWork = await applyAccess(db, reply);
+  const earlier = await getSetting(db, 'cursors');
+  const gainedOrganisation = Object.keys(reply.cursors).some((orgId) => !(orgId in earlier));
   await putSettings(db, {
+    ...(gainedOrganisation && { caughtUp: false }),
     epoch: reply.epoch,
     cursors: reply.cursors,
     teamLastSynced: reply.lastSynced,
     clockOffsetMs: Date.parse(reply.serverTime) - receivedAt,
   });
-  if (!isLastPage(reply)) return;
+  if (!isLastPage(reply)) return leftWork;
   if (!(await getSetting(db, 'caughtUp'))) await removeZeroRevs(db);
   await putSettings(db, { caughtUp: true, lastSyncAt: reply.serverTime });
+  await dateAccepted(db, reply.serverTime);
+  return leftWork;
 }
 
-export async function pullRecords(context: SyncContext, report: ReportProgress): Promise<void> {
+/** True if an audit that was taken away left work to send. */
+export async function pullRecords(context: SyncContext, report: ReportProgress): Promise<boolean> {
   const { store, link, deviceId, clock } = context;
   let done = 0;
+  let leftWork = false;
   for (;;) {
     report({ step: 'records', done, total: null });
     const reply = await link.pull(await store.read((db) => nextQuery(db, deviceId)));
     const receivedAt = clock.now();
-    await store.write((db) => applyPage(db, reply, receivedAt));
+    if (await store.write((db) => applyPage(db, reply, receivedAt))) leftWork = true;
     for (const entity of ENTITIES) done += reply.records[entity]?.length ?? 0;
-    if (isLastPage(reply)) return;
+    if (isLastPage(reply)) return leftWork;
   }
 }

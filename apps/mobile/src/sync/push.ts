@@ -14,8 +14,9 @@ import { wireChange, type PendingChange } from '../db/repositories/queue.ts';
 import { putRecords } from '../db/repositories/records.ts';
 import { getSetting, putSettings } from '../db/repositories/settings.ts';
 import type { Writer } from '../db/store.ts';
+import { noteAudits } from './access.ts';
 import type { BatchSize } from './batchSize.ts';
-import { costsAttempt, timeNow, type ReportProgress, type SyncContext } from './context.ts';
+import { costsAttempt, type ReportProgress, type SyncContext } from './context.ts';
 import { isRefusal } from './link.ts';
 
 type Batch = Readonly<{ changes: PendingChange[]; waiting: number; epoch: string | null }>;
@@ -30,12 +31,7 @@ async function takeBatch(db: Writer, size: number): Promise<Batch | null> {
   return { changes, waiting: await queuedCount(db), epoch: await getSetting(db, 'epoch') };
 }
 
-async function applyResults(
-  db: Writer,
-  batch: Batch,
-  reply: PushReply,
-  now: string,
-): Promise<void> {
+async function applyResults(db: Writer, batch: Batch, reply: PushReply): Promise<void> {
   const isCurrent = await stillQueued(db, batch.changes);
   const accepted: PendingChange[] = [];
   const asSent: [seq: number, rev: number][] = [];
@@ -60,7 +56,9 @@ async function applyResults(
   }
   await adoptPayloads(db, asSent);
   for (const [entity, records] of copies) await putRecords(db, entity, records);
-  await archiveAccepted(db, accepted, now);
+  await archiveAccepted(db, accepted);
+  const inAudits = batch.changes.filter(({ entity }) => entity !== 'taxonomy');
+  await noteAudits(db, [...new Set(inAudits.map(({ parentId }) => parentId))]);
   if (!batch.epoch) await putSettings(db, { epoch: reply.epoch });
 }
 
@@ -91,7 +89,7 @@ export async function pushChanges(
   size: BatchSize,
   report: ReportProgress,
 ): Promise<void> {
-  const { store, link, deviceId, clock } = context;
+  const { store, link, deviceId } = context;
   let done = 0;
   for (;;) {
     const batch = await store.write((db) => takeBatch(db, size.current()));
@@ -102,7 +100,7 @@ export async function pushChanges(
       .push({ deviceId, epoch: batch.epoch ?? undefined, changes })
       .catch((error: unknown) => absorbFailure(context, batch, size, error));
     if (!reply) continue;
-    await store.write(async (db) => applyResults(db, batch, reply, await timeNow(db, clock)));
+    await store.write((db) => applyResults(db, batch, reply));
     size.afterSuccess();
     done += changes.length;
     report({ step: 'changes', done, total: done - changes.length + batch.waiting });

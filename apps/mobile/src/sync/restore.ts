@@ -1,9 +1,11 @@
+import { Refusal } from '@audit/contracts';
+
 import { zeroDraftRevs } from '../db/repositories/drafts.ts';
 import { forgetAcceptedBefore, queueEverythingAgain } from '../db/repositories/outbox.ts';
-import { queuePhotosUploadedSince } from '../db/repositories/photos.ts';
+import { loosenPhotosOutside, queuePhotosUploadedSince } from '../db/repositories/photos.ts';
 import { serverCopies, zeroRevs } from '../db/repositories/records.ts';
 import { getSetting, putSettings } from '../db/repositories/settings.ts';
-import type { Writer } from '../db/store.ts';
+import type { Reader, Writer } from '../db/store.ts';
 
 const ACCEPTED_KEPT_MS = 30 * 24 * 60 * 60_000;
 
@@ -13,8 +15,21 @@ async function keptSince(db: Writer): Promise<string> {
   return lastSyncAt ? new Date(Date.parse(lastSyncAt) - ACCEPTED_KEPT_MS).toISOString() : '';
 }
 
+/** Lets go of what no restore could ask for any more. */
 export async function forgetOldChanges(db: Writer): Promise<void> {
-  await forgetAcceptedBefore(db, await keptSince(db));
+  const since = await keptSince(db);
+  await forgetAcceptedBefore(db, since);
+  await loosenPhotosOutside(db, await getSetting(db, 'auditIds'), since);
+}
+
+/**
+ * The epoch that the device's revs belong to. Read it before a call that runs beside the sync, and
+ * pass it back with the reply: one from before a restore would outrank the restored records.
+ */
+export async function steadyEpoch(db: Reader, before?: string): Promise<string> {
+  const epoch = await getSetting(db, 'epoch');
+  if (epoch === null || epoch !== (before ?? epoch)) throw new Refusal('epoch_changed');
+  return epoch;
 }
 
 /** The server went back to a backup: send it everything recent again, then pull it whole. */

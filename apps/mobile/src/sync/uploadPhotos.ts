@@ -8,7 +8,7 @@ import {
   type Photo,
 } from '../db/repositories/photos.ts';
 import { getSetting } from '../db/repositories/settings.ts';
-import { costsAttempt, timeNow, type ReportProgress, type SyncContext } from './context.ts';
+import { costsAttempt, type ReportProgress, type SyncContext } from './context.ts';
 import { isRefusal } from './link.ts';
 
 /** One failure may be that photo's; this many in a row is the link's. */
@@ -20,7 +20,7 @@ async function mayUpload({ store, network }: SyncContext): Promise<boolean> {
 }
 
 async function upload(context: SyncContext, { id, auditId, fileName }: Photo): Promise<void> {
-  const { store, link, photos, clock, network } = context;
+  const { store, link, photos, network } = context;
   const [current] = await store.read((db) => photosById(db, [id]));
   if (current?.status !== 'queued') return;
   const jpeg = await photos.read(fileName);
@@ -31,7 +31,10 @@ async function upload(context: SyncContext, { id, auditId, fileName }: Photo): P
   }
   try {
     const { remotePath } = await link.uploadPhoto({ id, auditId }, jpeg);
-    await store.write(async (db) => markUploaded(db, id, remotePath, await timeNow(db, clock)));
+    // The pull has just run, and its time is the server's: the device's may be years off.
+    await store.write(async (db) =>
+      markUploaded(db, id, remotePath, (await getSetting(db, 'lastSyncAt')) ?? ''),
+    );
   } catch (error) {
     if (!costsAttempt(error, network)) throw error;
     const final = !(error instanceof LinkFailure || isRefusal(error, 'server_fault'));

@@ -116,7 +116,9 @@ export function createGate(parts: AppParts): Gate {
     const store = await storeOf(account);
     await store.write(async (db) => {
       await putSettings(db, { profile, organisations });
-      await putRecords(db, 'permission', reply.permissions);
+      // A sign-in names no epoch, so its revs must yield to whatever a pull brings.
+      const permissions = reply.permissions.map((permission) => ({ ...permission, rev: 0 }));
+      await putRecords(db, 'permission', permissions);
     });
     await keepAccount(device.secrets, account);
     session = await resume(account);

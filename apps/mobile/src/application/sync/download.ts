@@ -10,6 +10,7 @@ import {
 import { loosenUploadedPhotos } from '../../db/repositories/photos.ts';
 import { putRecords } from '../../db/repositories/records.ts';
 import type { Writer } from '../../db/store.ts';
+import { steadyEpoch } from '../../sync/restore.ts';
 import { auditAccess } from '../fieldwork/access.ts';
 import { sweepPhotos, type Reader, type Workspace } from '../workspace.ts';
 import { refuseUnsent } from './unsentWork.ts';
@@ -78,8 +79,12 @@ export async function downloadAudit(
     .filter(({ documentId }) => documentIds.has(documentId))
     .map(editionKey);
   const query = { deviceId, held: held.join(',') || undefined };
+  const epoch = await store.read(steadyEpoch);
   const received = await link.auditPackage(auditId, query, onProgress);
-  await store.write((db) => storePackage(db, received));
+  await store.write(async (db) => {
+    await steadyEpoch(db, epoch);
+    await storePackage(db, received);
+  });
 }
 
 /** Frees an audit's checklist, regulations and photos. Its records are small, and stay. */

@@ -1,6 +1,7 @@
-import type { RescueFile } from '@audit/contracts';
+import { RESCUED_SUFFIX, type RescueFile } from '@audit/contracts';
 import { base64 } from '@scure/base';
 
+import { acceptedBefore } from '../../db/repositories/outbox.ts';
 import { wireChange } from '../../db/repositories/queue.ts';
 import { getSetting, putSettings } from '../../db/repositories/settings.ts';
 import { timeNow } from '../../sync/context.ts';
@@ -44,13 +45,15 @@ export async function shareRescueFile(workspace: Workspace, onlyId?: string): Pr
       userId,
       email: (await getSetting(db, 'profile'))?.email ?? '',
       deviceId,
+      epoch: (await getSetting(db, 'epoch')) ?? undefined,
       createdAt: await timeNow(db, device.clock),
-      // The server keeps a refusal under the change's id, and would only repeat it.
-      changes: changes.map((change) =>
-        wireChange(
-          change.status === 'refused' ? { ...change, id: `${change.id}-rescued` } : change,
+      changes: [
+        // A restored server that got these later, from the device, would lay them over the file's.
+        ...(await acceptedBefore(db, changes)),
+        ...changes.map((change) =>
+          change.status === 'refused' ? { ...change, id: change.id + RESCUED_SUFFIX } : change,
         ),
-      ),
+      ].map(wireChange),
     };
     return [
       file,

@@ -3,6 +3,7 @@ import type { SubmitReply, SubmitRequest } from '@audit/contracts';
 import { putRecords, serverCopies } from '../../db/repositories/records.ts';
 import { getSetting } from '../../db/repositories/settings.ts';
 import type { Writer } from '../../db/store.ts';
+import { steadyEpoch } from '../../sync/restore.ts';
 import { auditAccess, requireAccess } from '../fieldwork/access.ts';
 import type { Reader, Workspace } from '../workspace.ts';
 import { refuseUnsent } from './unsentWork.ts';
@@ -46,9 +47,12 @@ export async function submitAudit(
     await requireAccess(db, auditId, 'submit');
     await refuseUnsent(db, auditId);
   });
-  const epoch = (await store.read((db) => getSetting(db, 'epoch'))) ?? undefined;
+  const epoch = await store.read(steadyEpoch);
   const receipt = await link.submit(auditId, { ...request, epoch });
-  await store.write((db) => applyReceipt(db, auditId, receipt));
+  await store.write(async (db) => {
+    await steadyEpoch(db, epoch);
+    await applyReceipt(db, auditId, receipt);
+  });
   void engine.sync();
   return receipt;
 }

@@ -2,7 +2,7 @@ import { CHANGE_ENTITIES } from '@audit/contracts';
 
 import type { Reader, Writer } from '../store.ts';
 import { topics } from '../topics.ts';
-import { selectChanges, type PendingChange } from './queue.ts';
+import { selectChanges, type PendingChange, type Sendable } from './queue.ts';
 import { KEEP_NEWER } from './records.ts';
 
 // The queue as the sync engine works it.
@@ -75,16 +75,36 @@ export async function adoptPayloads(
 export async function archiveAccepted(
   db: Writer,
   changes: readonly PendingChange[],
-  now: string,
 ): Promise<void> {
   const seqs = seqsOf(changes);
   await db.run(
-    `INSERT INTO accepted_change (${KEPT_COLUMNS}, accepted_at)
-     SELECT ${KEPT_COLUMNS}, ? FROM pending_change WHERE ${LISTED}`,
-    [now, seqs],
+    `INSERT INTO accepted_change (${KEPT_COLUMNS})
+     SELECT ${KEPT_COLUMNS} FROM pending_change WHERE ${LISTED}`,
+    [seqs],
   );
   await db.run(`DELETE FROM pending_change WHERE ${LISTED}`, [seqs]);
   touchAll(db, changes);
+}
+
+/** They are dated by the next pull, because the device's clock may have been set back by years. */
+export async function dateAccepted(db: Writer, serverTime: string): Promise<void> {
+  await db.run('UPDATE accepted_change SET accepted_at = ? WHERE accepted_at IS NULL', [
+    serverTime,
+  ]);
+}
+
+/** The accepted changes that these ones build on, as they would be sent after a restore. */
+export async function acceptedBefore(
+  db: Reader,
+  changes: readonly PendingChange[],
+): Promise<Sendable[]> {
+  const rows = await db.all<Sendable & { payload: string | null }>(
+    `SELECT id, entity, entity_id AS entityId, parent_id AS parentId, op, payload, 0 AS baseRev,
+       created_at AS createdAt FROM accepted_change
+     WHERE subject IN (SELECT value FROM json_each(?)) ORDER BY seq`,
+    [JSON.stringify(changes.map(({ subject }) => subject))],
+  );
+  return rows.map((row) => ({ ...row, payload: row.payload && JSON.parse(row.payload) }));
 }
 
 export async function forgetAcceptedBefore(db: Writer, time: string): Promise<void> {

@@ -94,6 +94,21 @@ export function loosenUploadedPhotos(db: Writer, auditId: string): Promise<void>
   );
 }
 
+/** Of audits that are not listed: teammates' photos, and our own if uploaded before `time`. */
+export function loosenPhotosOutside(
+  db: Writer,
+  auditIds: readonly string[],
+  time: string,
+): Promise<void> {
+  return change(
+    db,
+    `UPDATE photo SET status = 'loose'
+     WHERE status = 'uploaded' AND (uploaded_at IS NULL OR uploaded_at < ?)
+       AND audit_id NOT IN (SELECT value FROM json_each(?))`,
+    [time, JSON.stringify(auditIds)],
+  );
+}
+
 export function markUploaded(db: Writer, id: string, path: string, now: string): Promise<void> {
   return change(
     db,

@@ -150,8 +150,11 @@ export async function requeue(
   touchChange(db, change);
 }
 
-/** The change as the server is sent it. */
-export function wireChange(change: PendingChange): Change {
-  const { id, entity, entityId, op, payload, baseRev, createdAt } = change;
+export type Sendable = Omit<NewChange, 'label'>;
+
+/** A delete names its audit, so that a restored server that lacks the finding still keeps it out. */
+export function wireChange(change: Sendable): Change {
+  const { id, entity, entityId, op, baseRev, createdAt } = change;
+  const payload = op === 'delete' ? { auditId: change.parentId } : change.payload;
   return { id, entity, entityId, op, payload, baseRev, createdAt };
 }

@@ -1,7 +1,16 @@
-import { LIMITS, Refusal, type Change, type PushResult, type RescueFile } from '@audit/contracts';
+import {
+  LIMITS,
+  Refusal,
+  RESCUED_SUFFIX,
+  type Change,
+  type PushRequest,
+  type PushResult,
+  type RescueFile,
+} from '@audit/contracts';
 
 import { findAccount } from '../../db/repositories/accounts.ts';
 import { storedOutcomes } from '../../db/repositories/changeLog.ts';
+import { currentEpoch } from '../../db/repositories/organisations.ts';
 import { storedByIds } from '../../db/repositories/records.ts';
 import type { Db } from '../../db/tables.ts';
 import { permissionsOf } from '../access.ts';
@@ -47,17 +56,37 @@ async function authorEmail(db: Db, { userId, email, changes }: Rescue): Promise<
   );
 }
 
+function inBatches(deviceId: string, changes: Change[]): PushRequest[] {
+  const size = LIMITS.changesPerPush;
+  return Array.from({ length: Math.ceil(changes.length / size) }, (_, index) => ({
+    deviceId,
+    changes: changes.slice(index * size, (index + 1) * size),
+  }));
+}
+
+/**
+ * The device never sends a refused change again, so those come as from another device: it then pulls
+ * them, and they replace nothing that it wrote since. Revs from before a restore mean nothing.
+ */
+async function pushesIn(db: Db, { deviceId, epoch, changes }: Rescue): Promise<PushRequest[]> {
+  const restored = epoch !== undefined && epoch !== (await currentEpoch(db));
+  const { queued = [], refused = [] } = Object.groupBy(
+    restored ? changes.map((change) => ({ ...change, baseRev: 0 })) : changes,
+    ({ id }) => (id.endsWith(RESCUED_SUFFIX) ? 'refused' : 'queued'),
+  );
+  return [...inBatches(deviceId, queued), ...inBatches(deviceId + RESCUED_SUFFIX, refused)];
+}
+
 /** As the user's device would have sent it, so importing it twice, or syncing later, doubles nothing. */
 export async function importRescue(server: Server, rescue: Rescue): Promise<RescueResult> {
-  const { userId, deviceId, changes } = rescue;
+  const { userId } = rescue;
   const email = await authorEmail(server.db, rescue);
+  const pushes = await pushesIn(server.db, rescue);
+  const changes = pushes.flatMap((request) => request.changes);
   const changeIds = changes.map(({ id }) => id);
   const earlier = await storedOutcomes(server.db, userId, changeIds);
   const results: PushResult[] = [];
-  for (let start = 0; start < changes.length; start += LIMITS.changesPerPush) {
-    const batch = changes.slice(start, start + LIMITS.changesPerPush);
-    results.push(...(await push(server, userId, { deviceId, changes: batch })).results);
-  }
+  for (const request of pushes) results.push(...(await push(server, userId, request)).results);
   const notApplied = changes.flatMap(({ entity, entityId }, at): NotApplied[] => {
     const { status, error } = results[at] ?? {};
     const reason = error?.message ?? new Refusal('conflict').message;

@@ -1,6 +1,8 @@
 import {
   checked,
+  DeletePayload,
   FindingPayload,
+  matches,
   Refusal,
   type Audit,
   type Change,
@@ -98,9 +100,17 @@ export async function applyFinding(batch: Batch, change: Change): Promise<Applie
   return { stored, differs: differsFrom(payload, finding, userId) };
 }
 
+/** After a restore a delete can arrive before its finding does, which must then meet a tombstone. */
+async function deleteUnknown(batch: Batch, change: Change): Promise<Applied> {
+  if (!matches(DeletePayload, change.payload)) return { stored: null, differs: false };
+  const audit = await reachableAudit(batch, change.payload.auditId);
+  await admit(batch, change, audit, 'raise', null);
+  return { stored: batch.put('finding', change.entityId, null, teamOf(audit)), differs: false };
+}
+
 export async function applyFindingDelete(batch: Batch, change: Change): Promise<Applied> {
   const current = await batch.get('finding', change.entityId);
-  if (!current?.auditId) return { stored: null, differs: false };
+  if (!current?.auditId) return deleteUnknown(batch, change);
   const audit = await reachableAudit(batch, current.auditId);
   if (!current.record) return { stored: current, differs: true };
   await admit(batch, change, audit, 'raise', null);
