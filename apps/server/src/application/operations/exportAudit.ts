@@ -1,7 +1,7 @@
 import { Refusal, type Answer, type Inspection } from '@audit/contracts';
 import { INSPECTION_KIND_WORDS, INSPECTION_RESULT_WORDS, RESULT_WORDS } from '@audit/domain';
 import { existsSync } from 'node:fs';
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { findPhoto } from '../../db/repositories/evidence.ts';
@@ -81,9 +81,10 @@ export async function exportAudit(
 ): Promise<ExportedAudit> {
   const whole = await inSnapshot(server.db, (db) => wholeAudit(db, auditId));
   await refuseOtherExport(dir, auditId);
+  await mkdir(join(dir, 'photos'), { recursive: true });
   for (const { id, file } of whole.photos) {
     const photo = file && (await findPhoto(server.db, id));
-    if (photo) await saveFile(join(dir, file), photo.jpeg);
+    if (photo) await writeFile(join(dir, file), photo.jpeg);
   }
   for (const [name, text] of Object.entries(tablesOf(whole))) await saveFile(join(dir, name), text);
   await saveFile(join(dir, MAIN_FILE), jsonText({ auditId, ...whole }));

@@ -1,6 +1,9 @@
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
+import { text } from 'node:stream/consumers';
 
 import { commandBesideServer, commandOn, scratchDir } from '../../test-utils/command.ts';
 import { testLocation } from '../../test-utils/database.ts';
@@ -148,4 +151,20 @@ test('serve gives out the web build that it is pointed at, and names a port in u
   const { url } = await serving(`serve --web ${web}`);
   expect(await (await fetch(url)).text()).toContain('The app');
   expect(await failure(`serve --port ${new URL(url).port}`)).toContain('already in use');
+});
+
+test('a stop answers the request under way, and does not wait for its client to hang up', async () => {
+  const { url, stop } = await commandOn(await testLocation()).serving('serve');
+  const body = JSON.stringify({ refreshToken: 'unknown' });
+  const socket = connect(Number(new URL(url).port), '127.0.0.1');
+  socket.write(
+    'POST /auth/refresh HTTP/1.1\r\nHost: test\r\nContent-Type: application/json\r\n' +
+      `Content-Length: ${body.length}\r\nExpect: 100-continue\r\n\r\n`,
+  );
+  await once(socket, 'readable');
+  const stopped = stop();
+  while (await fetch(`${url}/health`).then(Boolean, () => false));
+  socket.write(body);
+  expect(await text(socket)).toContain('refresh_refused');
+  expect((await stopped).code).toBe(0);
 });

@@ -42,7 +42,9 @@ async function serveUntilStopped(
     frame.report(announce(url));
     await stopped;
   } finally {
-    await app.close();
+    // A connection that is busy now would be kept alive after its reply, and hold up the exit.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+    await app.close().finally(() => clearInterval(sweep));
   }
 }
 
