@@ -42,8 +42,8 @@ export async function auditOverview(db: Reader, auditId: string): Promise<AuditO
   const standards = await standardsOf(db, audit.orgId);
   const codeOf = (id: string): string => standards.find((other) => other.id === id)?.code ?? id;
   const tally = tallyOf(await answerMarks(db, auditId));
-  const items = (await itemStandards(db, auditId)).map((item, position) => {
-    const result = tally.marks.get(position)?.result;
+  const items = (await itemStandards(db, auditId)).map((item) => {
+    const result = tally.marks.get(item.position)?.result;
     return { ...item, result, isAnswered: Boolean(result) };
   });
   const findings = (await shownRecords(db, 'finding', auditId)).map(({ record }) => record);

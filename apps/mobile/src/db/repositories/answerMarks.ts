@@ -1,3 +1,4 @@
+import type { Answer } from '@audit/contracts';
 import { markOf, type AnswerMark } from '@audit/domain';
 
 import type { Reader } from '../store.ts';
@@ -31,23 +32,24 @@ export async function answeredCount(db: Reader, auditId: string): Promise<number
 
 export type PlacedMark = AnswerMark & Readonly<{ position: number; sectionId: string }>;
 
-type MarkRow = Omit<PlacedMark, 'differs'> & { contested: string | null };
+type MarkRow = [number, string, Answer['result'], string, Answer | null];
 
-/** One for each downloaded item that has an answer. */
+/** One for each downloaded item that has an answer. They come as one row, as rows are slow to cross. */
 export async function answerMarks(db: Reader, auditId: string): Promise<PlacedMark[]> {
   watchAnswers(db, auditId);
   db.watch(topics.downloads);
-  const rows = await db.all<MarkRow>(
+  const [row] = await db.all<{ marks: string }>(
     `${SHOWN_ANSWERS}
-     SELECT position, section_id AS sectionId, answer.body ->> 'result' AS result,
-       answer.body ->> 'authorId' AS authorId,
-       iif(json_type(answer.body, '$.concurrent') IS NULL, NULL, answer.body) AS contested
+     SELECT json_group_array(json_array(position, section_id, answer.body ->> 'result',
+       answer.body ->> 'authorId',
+       iif(json_type(answer.body, '$.concurrent') IS NULL, NULL, json(answer.body)))) AS marks
      FROM answer CROSS JOIN checklist_item AS item
        ON item.audit_id = ?1 AND item.id = answer.body ->> 'itemId'`,
     [auditId],
   );
-  return rows.map(({ contested, ...mark }) => ({
-    ...mark,
-    differs: contested !== null && markOf(JSON.parse(contested)).differs,
-  }));
+  const marks: MarkRow[] = JSON.parse(row?.marks ?? '[]');
+  return marks.map(([position, sectionId, result, authorId, contested]) => {
+    const differs = contested !== null && markOf(contested).differs;
+    return { position, sectionId, result, authorId, differs };
+  });
 }

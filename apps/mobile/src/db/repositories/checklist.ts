@@ -70,19 +70,19 @@ export function checklistItemsBy(
   return selectItems(db, condition, [auditId, JSON.stringify(wanted)]);
 }
 
-/** Every item in order, with the standards that it cites. */
+/** Every item, with the standards that it cites. */
 export async function itemStandards(
   db: Reader,
   auditId: string,
-): Promise<Readonly<{ id: string; standardIds: string[] }>[]> {
+): Promise<Readonly<{ id: string; position: number; standardIds: string[] }>[]> {
   db.watch(topics.downloads);
-  const rows = await db.all<{ id: string; cited: string }>(
-    `SELECT id, (SELECT json_group_array(DISTINCT value ->> 'standardId')
-       FROM json_each(body, '$.citations')) AS cited
-     FROM checklist_item WHERE audit_id = ? ORDER BY position`,
+  const [row] = await db.all<{ items: string }>(
+    `SELECT json_group_array(json_object('id', id, 'position', position, 'standardIds',
+       (SELECT json_group_array(value ->> 'standardId') FROM json_each(body, '$.citations')))) AS items
+     FROM checklist_item WHERE audit_id = ?`,
     [auditId],
   );
-  return rows.map(({ id, cited }) => ({ id, standardIds: JSON.parse(cited) }));
+  return JSON.parse(row?.items ?? '[]');
 }
 
 /** Each item's number, by its id. */

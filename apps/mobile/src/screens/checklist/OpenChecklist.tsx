@@ -3,7 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { ChecklistOutline } from '../../application/checklist/outline.ts';
 import { IconButton } from '../../components/Button.tsx';
-import { useChecklist } from './checklistScope.ts';
+import { useChecklist, useItemsAround } from './checklistScope.ts';
 import type { Frame } from './ChecklistPage.tsx';
 import { ItemList } from './list/ItemList.tsx';
 import { NarrowingBar } from './NarrowingBar.tsx';
@@ -26,12 +26,14 @@ export function OpenChecklist({ outline, opensAsList, opensFiltered }: Props): R
   const [place, setPlace] = useState({ position: outline.opensAt });
   const [asList, setAsList] = useState(opensAsList);
   const narrowing = useNarrowing(total, opensFiltered);
-  const { workedAt, lastWorkedAt } = useRememberedPlace(place.position, asList);
   const section = sections.findLast(({ start }) => start <= place.position);
   const [start, count] = asList && section ? [section.start, section.itemCount] : [0, total];
   const unnarrowed = useMemo(() => positionsFrom(start, count), [start, count]);
-  if (!section) return null;
   const { matches } = narrowing;
+  const sequence = matches ?? unnarrowed;
+  useItemsAround(place.position, sequence, sequence.indexOf(place.position));
+  const { workedAt, lastWorkedAt } = useRememberedPlace(place.position, asList);
+  if (!section) return null;
 
   function goTo(position: number): void {
     workedAt(position);
@@ -82,7 +84,7 @@ export function OpenChecklist({ outline, opensAsList, opensFiltered }: Props): R
       <SectionBar sections={sections} section={section} onGoTo={goTo} />
     ),
   };
-  const shared = { frame, section, sequence: matches ?? unnarrowed, onGoTo: goTo };
+  const shared = { frame, section, sequence, onGoTo: goTo };
 
   return asList ? (
     <ItemList

@@ -35,15 +35,14 @@ export function useAnswered(sectionId?: string): number | undefined {
 const BLOCK = 10;
 
 /** Reads the item with the blocks around it, so that stepping and scrolling find theirs ready. */
-export function useItem(
-  position: number,
-  sequence: readonly number[],
-  index: number,
-): ItemView | undefined {
+export function useItemsAround(position: number, sequence: readonly number[], index: number): void {
   const { feed } = useChecklist();
   const block = Math.floor(Math.max(index, 0) / BLOCK);
   useEffect(() => {
     feed.want([...sequence.slice(Math.max(block - 1, 0) * BLOCK, (block + 2) * BLOCK), position]);
   }, [feed, position, sequence, block]);
+}
+
+export function useItem(position: number): ItemView | undefined {
   return useFeed(({ view }) => view(position));
 }

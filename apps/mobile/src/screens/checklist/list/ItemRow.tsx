@@ -10,7 +10,7 @@ import { Tappable } from '../../../components/Tappable.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { space, TARGET } from '../../../theme/metrics.ts';
 import type { Navigation } from '../../routes.ts';
-import { useChecklist, useItem } from '../checklistScope.ts';
+import { useChecklist, useItem, useItemsAround } from '../checklistScope.ts';
 import { Citations } from '../Citations.tsx';
 import { ResultButtons } from '../ResultButtons.tsx';
 import type { Answering } from '../useAnswering.ts';
@@ -29,7 +29,8 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
   const { position, index, sequence, filter, onAnswer, onWorkedAt } = props;
   const navigation = useNavigation<Navigation>();
   const { auditId, readOnlyBecause } = useChecklist();
-  const view = useItem(position, sequence, index);
+  const view = useItem(position);
+  useItemsAround(position, sequence, index);
   if (!view) return <Card style={styles.unread}>{null}</Card>;
   const { item, answer } = view;
 

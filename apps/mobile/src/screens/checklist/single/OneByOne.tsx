@@ -36,7 +36,7 @@ export function OneByOne(props: Props): ReactElement {
   const { auditId, readOnlyBecause } = useChecklist();
   const { answer, sheets } = useAnswering();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
-  const view = useItem(position, sequence, sequence.indexOf(position));
+  const view = useItem(position);
   const previous = sequence.findLast((other) => other < position);
   const next = sequence.find((other) => other > position);
   const scroller = useRef<PageScroller>(null);
