@@ -16,7 +16,8 @@ import {
   type ReadOptions,
   type Source,
 } from './files/source.ts';
-import { encodingOf, oneLine, textOf } from './files/text.ts';
+import { encodingOf } from './files/encoding.ts';
+import { oneLine, textOf } from './files/text.ts';
 import { readTable, type TableKind } from './tables/readTable.ts';
 
 type Field = 'code' | 'title' | (typeof LEVELS)[number] | 'due1' | 'due2';

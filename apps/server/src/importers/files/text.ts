@@ -1,7 +1,5 @@
 import { TextDecoder } from 'node:util';
 
-import chardet from 'chardet';
-
 import { unreadable, type Source } from './source.ts';
 
 function decoderFor(encoding: string): TextDecoder {
@@ -33,19 +31,6 @@ export async function* textOf(source: Source, encoding: string): AsyncIterable<s
     yield text;
   }
   yield decode();
-}
-
-/** UTF-8 if all of it is, and otherwise what chardet makes of the first part that is not. */
-export async function encodingOf(source: Source): Promise<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of source.bytes()) {
-    try {
-      decoder.decode(chunk, { stream: true });
-    } catch {
-      return decoderFor(chardet.detect(chunk) ?? 'utf-8').encoding;
-    }
-  }
-  return 'utf-8';
 }
 
 const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\u00ad\u200b\ufeff]/g;

@@ -1,6 +1,7 @@
 import { Refusal } from '@audit/contracts';
 import { fold } from '@audit/domain';
 
+import { encodingOf } from '../files/encoding.ts';
 import {
   fileSource,
   firstBytes,
@@ -9,7 +10,6 @@ import {
   type ReadOptions,
   type Source,
 } from '../files/source.ts';
-import { encodingOf } from '../files/text.ts';
 import { isXml } from '../files/xml.ts';
 import { isZip, withArchive } from '../files/zip.ts';
 import { csvRows, SEPARATORS } from './csv.ts';
