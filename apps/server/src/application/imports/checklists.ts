@@ -62,7 +62,7 @@ export function importChecklist(
     const unloaded = referenceOnly.documentNames();
     if (unloaded.length > 0) {
       notes.push(
-        `Not loaded, so cited by reference only: ${listed(unloaded)}. Once their text is imported, import this checklist again.`,
+        `Not loaded, so cited by reference only: ${listed(unloaded)}. Importing their text links it.`,
       );
     }
     return {

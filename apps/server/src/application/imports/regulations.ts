@@ -22,6 +22,7 @@ import {
   type ImportResult,
   type Plan,
 } from './plan.ts';
+import { relinkChecklists } from './relink.ts';
 
 type RegulationFigures = Readonly<{
   regulations: number;
@@ -186,13 +187,14 @@ export function importRegulations(
       version: (latest?.version ?? 0) + 1,
       name: latest?.name ?? document.name,
     };
-    steps.push((write) => {
+    steps.push(async (write) => {
       const label = document.label ?? write.now.slice(0, 10);
-      return storeEdition(
+      await storeEdition(
         write,
         { ...next, standardId: standard.id, orgId, label },
         recordsFor(next),
       );
+      notes.push(...(await relinkChecklists(write)));
     });
     return planOf(next);
   });

@@ -1,6 +1,12 @@
+import type { AuditPackage } from '@audit/contracts';
+import { itemsOf } from '@audit/domain';
 import { expect, test } from '@jest/globals';
 
 import { ownSample, published, testOnPublished } from '../../../importers/__tests__/files.ts';
+import { ALL_GRANTS, PASSWORD } from '../../../test-utils/world.ts';
+import { addAudit } from '../../setup/audits.ts';
+import { addUser, grantAccess } from '../../setup/people.ts';
+import { auditPackage } from '../../sync/auditPackage.ts';
 import { generateChecklist } from '../index.ts';
 import {
   loadChecklist,
@@ -68,10 +74,39 @@ test('a reference-only entry gives way to the real text once that is loaded', as
   expect(await citedTexts()).toEqual(['']);
   const [{ id }] = await storedItems();
 
-  expect(await loadRegulations(ownSample('ecfr.xml'))).toMatchObject({ version: 1 });
-  expect(await loadChecklist(citing('99 CFR 900.10'))).toMatchObject({ version: 2 });
+  expect(await loadRegulations(ownSample('ecfr.xml'))).toMatchObject({
+    version: 1,
+    notes: expect.arrayContaining(['The checklist "list" cites this text from version 2.']),
+  });
   expect(await citedTexts()).toEqual(['Each station must keep a flight log for 2 years.']);
   expect(await storedItems()).toMatchObject([{ id }]);
+  expect(await storedItems('other')).toMatchObject([{ citations: [{ paragraph: '(b)' }] }]);
+  expect(await loadChecklist(citing('99 CFR 900.10'))).toMatchObject({
+    version: 2,
+    changed: false,
+  });
+});
+
+test('text that is loaded late reaches the audits that nobody has downloaded', async () => {
+  await loadChecklist(citing('99 CFR 900.10', '99 CFR 900.77', 'ISM 7'), { orgId: 'mro' });
+  const email = 'lead@example.com';
+  const { id: lead } = await addUser(server, { email, name: 'Lead', password: PASSWORD });
+  await grantAccess(server, email, 'mro', ALL_GRANTS);
+  const fields = { orgId: 'mro', checklistId: 'list', title: 'Audit', site: 'Bay' };
+  for (const id of ['pinned', 'waiting'])
+    await addAudit(server, { ...fields, id, plannedDate: '2027-03-01', leadEmail: email });
+  async function textsIn(auditId: string) {
+    const got: AuditPackage = JSON.parse(await auditPackage(server, lead, auditId, {}));
+    return itemsOf(got.checklist).map(
+      ({ regulationId }) => got.regulations.find(({ id }) => id === regulationId)?.text,
+    );
+  }
+  expect(await textsIn('pinned')).toEqual(['', '', '']);
+
+  const { notes } = await loadRegulations(ownSample('ecfr.xml'));
+  expect(notes.join()).toContain('Not found in it: 99 CFR 900.77.');
+  expect(await textsIn('waiting')).toEqual([expect.stringContaining('flight log'), '', '']);
+  expect(await textsIn('pinned')).toEqual(['', '', '']);
 });
 
 test("a checklist never reaches another organisation's manual or takes over its id", async () => {
