@@ -76,6 +76,10 @@ async function storedVersion(db: Db): Promise<number> {
   return version;
 }
 
+export async function refuseNewer(db: Db): Promise<void> {
+  await storedVersion(db);
+}
+
 /**
  * All pending migrations are one transaction under one lock, so a kill leaves none half done and
  * processes that start together run them once. Kysely's migrator gives SQLite neither.

@@ -1,10 +1,17 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect, type Dialect, type SqliteDatabase } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  sql,
+  SqliteDialect,
+  type Dialect,
+  type SqliteDatabase,
+} from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import pg from 'pg';
 
-import { migrate } from './migrations.ts';
+import { migrate, refuseNewer } from './migrations.ts';
 import type { Db, Tables } from './tables.ts';
 
 export type DatabaseLocation =
@@ -30,7 +37,6 @@ function postgres(connectionString: string): Dialect {
 function sqliteFile(dataDir: string): Sqlite.Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Sqlite(sqliteFileIn(dataDir), { timeout: BUSY_TIMEOUT_MS });
-  database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   return database;
 }
@@ -57,9 +63,14 @@ function dialectOf(location: DatabaseLocation): Dialect {
 /** Opens the database and brings its schema up to date. `destroy()` closes it. */
 export async function openDatabase(location: DatabaseLocation): Promise<Db> {
   const db = new Kysely<Tables>({ dialect: dialectOf(location) });
-  await migrate(db).catch(async (error: unknown) => {
+  try {
+    await refuseNewer(db);
+    // This is written into the file, so it waits until the file is known to be ours to change.
+    if ('dataDir' in location) await sql`pragma journal_mode = WAL`.execute(db);
+    await migrate(db);
+  } catch (error) {
     await db.destroy();
     throw error;
-  });
+  }
   return db;
 }
