@@ -49,7 +49,30 @@ export function matches<Schema extends TSchema>(
   return validatorOf(schema)(value);
 }
 
-/** Returns the value as its type, or throws a refusal that names the field at fault. */
+type Shape = Readonly<{
+  properties?: Readonly<Record<string, TSchema>>;
+  required?: readonly string[];
+  items?: TSchema;
+}>;
+
+/** Many clients write a field that they do not use as null or as an empty string. */
+function withoutBlanks(schema: TSchema, value: unknown): unknown {
+  const { properties, required = [], items } = schema as Shape;
+  if (Array.isArray(value)) return items ? value.map((one) => withoutBlanks(items, one)) : value;
+  if (!properties || typeof value !== 'object' || value === null) return value;
+  const kept: Record<string, unknown> = { ...value };
+  for (const [name, field] of Object.entries(properties)) {
+    const isBlank = kept[name] === null || kept[name] === '';
+    if (isBlank && !required.includes(name) && !matches(field, kept[name])) delete kept[name];
+    else if (name in kept) kept[name] = withoutBlanks(field, kept[name]);
+  }
+  return kept;
+}
+
+/**
+ * Returns the value as its type, or throws a refusal that names the field at fault. An optional
+ * field that is blank, and may not be, counts as left out.
+ */
 export function checked<Schema extends TSchema>(
   schema: Schema,
   value: unknown,
@@ -57,6 +80,8 @@ export function checked<Schema extends TSchema>(
   code: RefusalCode = 'malformed',
 ): Static<Schema> {
   if (matches(schema, value)) return value;
+  const tidied = withoutBlanks(schema, value);
+  if (matches(schema, tidied)) return tidied;
   const [error] = validatorOf(schema).errors ?? [];
   throw new Refusal(code, error && describe(error, subject));
 }

@@ -26,5 +26,5 @@ export function change<Result>(
   scope: Scope,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  return writing(server.db, scope, server.now(), work);
+  return writing(server.db, scope, server.now, work);
 }

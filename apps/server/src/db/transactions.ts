@@ -30,11 +30,13 @@ async function lockedClocks(db: Db, scope: Scope): Promise<{ id: string; clock: 
 export function writing<Result>(
   database: Db,
   scope: Scope,
-  nowMs: number,
+  now: () => number,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction().execute(async (db) => {
     const clocks = await lockedClocks(db, scope);
+    // Read after the wait for the lock, so that the stamp is not before a pull that went first.
+    const nowMs = now();
     const stamp = clocks.reduce((latest, { clock }) => Math.max(latest, clock + 1), nowMs);
     const ids = clocks.map(({ id }) => id);
     await db

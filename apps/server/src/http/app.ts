@@ -62,6 +62,10 @@ function addBodyParsers(app: FastifyInstance): void {
   app.addContentTypeParser('image/jpeg', { parseAs: 'buffer' }, (_request, jpeg, done) =>
     done(null, jpeg),
   );
+  // Others name a form, which is curl's and Python's default for a POST.
+  app.addContentTypeParser<Buffer>('*', { parseAs: 'buffer' }, ({ is404 }, bytes, done) =>
+    done(bytes.length > 0 && !is404 ? new Refusal('unsupported_type') : null, undefined),
+  );
 }
 
 /** `close()` lets the requests under way finish. */

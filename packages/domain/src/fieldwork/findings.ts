@@ -1,4 +1,4 @@
-import { Refusal, type Finding, type FindingPayload } from '@audit/contracts';
+import { Refusal, type Citation, type Finding, type FindingPayload } from '@audit/contracts';
 
 import { clampedTime } from './lastWriter.ts';
 import { photoFieldsOf } from './photoFields.ts';
@@ -50,18 +50,8 @@ export function findingAfterEdit(edit: FindingEdit): Finding {
     throw new Refusal('audit_submitted', 'A submitted finding cannot change.');
   }
   const added = { ...current, ...payload };
-  const itemIds = [
-    ...new Set([payload.itemId, ...(payload.itemIds ?? laterItems(current))]),
-  ].filter((itemId): itemId is string => Boolean(itemId));
-  const sameRegulation = (payload.regulationId || null) === current?.regulationId;
-  const citations = (payload.citations ?? (sameRegulation ? current.citations : [])).map(
-    ({ standardId, regulationId, paragraph, reference }) => ({
-      standardId,
-      regulationId,
-      paragraph,
-      reference,
-    }),
-  );
+  const itemIds = itemsAfterEdit(payload, current);
+  const citations = citationsAfterEdit(payload, current);
   const finding: Finding = {
     id,
     auditId: payload.auditId,
@@ -92,8 +82,29 @@ export function findingAfterEdit(edit: FindingEdit): Finding {
   return { ...finding, state: stateAfterEdit(finding, edit) };
 }
 
-function laterItems(current: Finding | null): string[] {
-  return current?.itemIds.slice(1) ?? [];
+// A client that knows only `itemId` and `regulationId` leaves their lists out, or sends them back as
+// it got them. Its one field then decides.
+
+function isUntouched(sent: unknown, stored: unknown): boolean {
+  return sent === undefined || JSON.stringify(sent) === JSON.stringify(stored);
+}
+
+function itemsAfterEdit({ itemId, itemIds }: FindingPayload, current: Finding | null): string[] {
+  const isFirstReplaced =
+    isUntouched(itemIds, current?.itemIds) && (itemId !== undefined || !itemIds);
+  const others = isFirstReplaced ? current?.itemIds.slice(1) : itemIds;
+  return [...new Set([...(itemId ? [itemId] : []), ...(others ?? [])])];
+}
+
+function citationsAfterEdit(payload: FindingPayload, current: Finding | null): Citation[] {
+  const sent = payload.citations?.map(citationFields);
+  const stored = current?.citations.map(citationFields) ?? [];
+  if (sent && (payload.regulationId === undefined || !isUntouched(sent, stored))) return sent;
+  return (payload.regulationId || null) === current?.regulationId ? stored : [];
+}
+
+function citationFields({ standardId, regulationId, paragraph, reference }: Citation): Citation {
+  return { standardId, regulationId, paragraph, reference };
 }
 
 function stateAfterEdit(edited: Finding, edit: FindingEdit): Finding['state'] {

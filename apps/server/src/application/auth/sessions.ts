@@ -70,26 +70,46 @@ function mayEnter<Row extends Pick<AccountRow, 'demo'>>(server: Server, row?: Ro
 }
 
 /** An unknown account costs the same time and counts the same attempts as a wrong password. */
+async function attemptSignIn(
+  server: Server,
+  { email, password }: SignInRequest,
+  key: string,
+): Promise<SessionReply> {
+  const { db } = server;
+  const attempts = await countSignInAttempt(db, key, server.now(), LIMITS.failedSignInWindowMs);
+  if (attempts > LIMITS.failedSignIns) throw new Refusal('too_many_attempts');
+  const account = email.includes('\0') ? undefined : await findAccount(db, 'email', email);
+  if (!mayEnter(server, account)) {
+    await hash(password, server.passwordCost);
+    throw new Refusal('wrong_credentials');
+  }
+  if (!(await verify(account.password_hash, password))) throw new Refusal('wrong_credentials');
+  await forgetSignInAttempts(db, key);
+  await deleteExpiredSessions(db, server.now());
+  return startSession(server, account);
+}
+
+const lastAttempts = new Map<string, Promise<unknown>>();
+
+/**
+ * An attempt is counted before its password is checked, so that parallel guesses cannot pass the
+ * limit. They take turns, or right passwords that arrive together would count as failures.
+ */
 export async function signIn(
   server: Server,
   request: SignInRequest,
   address: string,
 ): Promise<SessionReply> {
-  const { db } = server;
   const email = normalEmail(request.email);
   const key = digest(email, address);
-  const attempts = await countSignInAttempt(db, key, server.now(), LIMITS.failedSignInWindowMs);
-  if (attempts > LIMITS.failedSignIns) throw new Refusal('too_many_attempts');
-  const account = email.includes('\0') ? undefined : await findAccount(db, 'email', email);
-  if (!mayEnter(server, account)) {
-    await hash(request.password, server.passwordCost);
-    throw new Refusal('wrong_credentials');
+  const attempt = (): Promise<SessionReply> => attemptSignIn(server, { ...request, email }, key);
+  const turn = lastAttempts.get(key)?.then(attempt, attempt) ?? attempt();
+  lastAttempts.set(key, turn);
+  try {
+    return await turn;
+  } finally {
+    if (lastAttempts.get(key) === turn) lastAttempts.delete(key);
   }
-  if (!(await verify(account.password_hash, request.password)))
-    throw new Refusal('wrong_credentials');
-  await forgetSignInAttempts(db, key);
-  await deleteExpiredSessions(db, server.now());
-  return startSession(server, account);
 }
 
 /** The token keeps working until its successor has been used, so a lost reply signs nobody out. */
