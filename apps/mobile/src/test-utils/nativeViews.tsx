@@ -19,3 +19,8 @@ jest.mock('@expo/ui/community/bottom-sheet', () => {
   return { BottomSheet: View, BottomSheetView: View };
 });
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
+// An icon is a glyph of text, which the queries here would count into its button's name.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
+  __esModule: true,
+  default: Object.assign(() => null, { font: {} }),
+}));
