@@ -62,7 +62,7 @@ export async function restartApp(phone: FakePhone, standIn: StandIn): Promise<Au
 }
 
 export async function tap(name: string | RegExp, role: string = 'button'): Promise<void> {
-  await fireEvent.press(await screen.findByRole(role as 'button', { name }));
+  await fireEvent.press(await screen.findByRole(role as 'button', { name, disabled: false }));
   await settle();
 }
 

@@ -15,12 +15,14 @@ type Props = Readonly<{
   onChoose(result: AnswerResult): unknown;
   /** On a list's card: one line where the screen is wide enough. */
   compact?: boolean;
+  disabled?: boolean;
 }>;
 
 /** What four labels side by side need, at the usual text size. */
 const ONE_LINE_WIDTH = 375;
 
-export function ResultButtons({ itemNumber, result, onChoose, compact }: Props): ReactElement {
+export function ResultButtons(props: Props): ReactElement {
+  const { itemNumber, result, onChoose, compact, disabled } = props;
   const { tones, raised, text } = usePalette();
   const { width, fontScale } = useWindowDimensions();
   const inOneLine = compact && width / fontScale >= ONE_LINE_WIDTH;
@@ -37,6 +39,7 @@ export function ResultButtons({ itemNumber, result, onChoose, compact }: Props):
             role="radio"
             aria-checked={chosen}
             aria-label={compact ? `${label}, item ${itemNumber}` : label}
+            disabled={disabled}
             onPress={() => onChoose(value)}
             style={[
               styles.button,

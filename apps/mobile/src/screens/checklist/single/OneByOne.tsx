@@ -77,6 +77,7 @@ export function OneByOne(props: Props): ReactElement {
         <Notice tone="neutral" icon="lock" message={readOnlyBecause} />
       ) : (
         <ResultButtons
+          disabled={!view}
           itemNumber={view?.item.number ?? ''}
           result={view?.answer?.result ?? null}
           onChoose={(result) => choose({ result })}
