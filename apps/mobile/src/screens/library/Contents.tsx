@@ -46,7 +46,7 @@ function HeadingList({
       getItemType={(row) => typeof row}
       ListHeaderComponent={
         <View style={styles.about}>
-          <Text variant="title">{edition.name}</Text>
+          <Text variant="heading">{edition.name}</Text>
           <Text variant="small" tone="quiet">
             {editionLine(edition)}
           </Text>

@@ -32,7 +32,7 @@ describe('the Library', () => {
     await openLibrary();
     expect(screen.getByRole('heading', { name: /YARD.*Rules for yards/ })).toBeOnTheScreen();
     expect(screen.getAllByText('Test manual')).toHaveLength(2);
-    await tap(/Yard rules.*Issue 1 · 5 entries/);
+    await tap(/Yard rules.*Issue 1\s5 entries/);
     expect(title('Subpart B')).toBeOnTheScreen();
     await tap(/^YARD 2.10/);
     expect(screen.getByText(/approves each repair/)).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('the viewer', () => {
     await type('Find in this text', '(.*');
     expect(screen.getByText('No matches')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next match' })).toBeDisabled();
-    await tap('Close search');
+    await tap('Done');
     expect(screen.queryByLabelText('Find in this text')).toBeNull();
   });
 
@@ -155,7 +155,16 @@ describe('the viewer', () => {
     expect(huge.text.length).toBeGreaterThan(1e6);
     await openRule('YARD 9.1(900)', [huge]);
     expect(screen.getByTestId('cited')).toHaveTextContent(/Bollard 900 /);
-    expect(screen.getAllByText(/^Bollard \d+ /).length).toBeLessThan(60);
+    expect(screen.getAllByText(/^Bollard \d+ /).length).toBeLessThan(20);
+
+    await tap('Show earlier text');
+    expect(screen.getByText(/^Bollard 885 /)).toBeOnTheScreen();
+    await tap('Show more text');
+    expect(screen.getByText(/^Bollard 914 /)).toBeOnTheScreen();
+    await tap('Search in this text');
+    await type('Find in this text', 'bollard 12 ');
+    expect(screen.getByTestId('current-match').parent).toHaveTextContent(/^Bollard 12 /);
+    expect(screen.getAllByText(/^Bollard \d+ /).length).toBeLessThan(20);
   });
 
   test('asks for a download once its text has been cleared', async () => {

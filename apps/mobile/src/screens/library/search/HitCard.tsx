@@ -69,7 +69,7 @@ export function HitCard({ hit, query, source, onOpen, onCite }: Props): ReactEle
 
 function Source({ source }: Pick<Props, 'source'>): ReactElement {
   return (
-    <Text variant="caption" tone="quiet" numberOfLines={2}>
+    <Text variant="small" tone="quiet" numberOfLines={1}>
       {source}
     </Text>
   );

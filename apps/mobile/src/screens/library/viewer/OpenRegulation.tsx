@@ -3,14 +3,14 @@ import { citationOf, paragraphAt, paragraphRange, referenceLinks } from '@audit/
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 
 import type { RegulationView } from '../../../application/library/regulationView.ts';
-import { IconButton } from '../../../components/Button.tsx';
+import { Button, IconButton } from '../../../components/Button.tsx';
 import { Page } from '../../../components/Page.tsx';
 import { SearchField } from '../../../components/SearchField.tsx';
 import type { RegulationPlace } from '../places.ts';
 import { useSearch } from '../useSearch.ts';
 import type { Reading } from './reading.ts';
-import { RegulationText } from './RegulationText.tsx';
-import { FamilyChips, Onward, Preface } from './surroundings.tsx';
+import { RegulationText, type Target } from './RegulationText.tsx';
+import { FamilyChips, Onward, Preface } from './Surroundings.tsx';
 import { lineOffset, type Piece } from './textBlocks.ts';
 import { useFind } from './useFind.ts';
 import { ViewerFooter } from './ViewerFooter.tsx';
@@ -42,8 +42,12 @@ export function OpenRegulation({ view, place, onBack, onCite, ...ways }: Props):
   const [paragraph, setParagraph] = useState(opening.lacking ? null : (place.paragraph ?? null));
   const find = useFind(regulation.text, place.found?.words ?? null, opening.target?.start ?? 0);
   const currentMatch = find.matches[find.index];
-  const [target, setTarget] = useState(opening.target);
-  if (currentMatch && currentMatch !== target) setTarget(currentMatch);
+  const [target, setTarget] = useState<Target | null>(opening.target);
+  const [shownMatch, setShownMatch] = useState<Target>();
+  if (currentMatch && currentMatch !== shownMatch) {
+    setShownMatch(currentMatch);
+    setTarget(currentMatch);
+  }
 
   const search = useSearch(view.holdings).value;
   const linksIn = useCallback(
@@ -78,16 +82,22 @@ export function OpenRegulation({ view, place, onBack, onCite, ...ways }: Props):
   return (
     <Page
       bare
+      // A long reference needs the room more than a page of reading needs the badge.
+      hideBadge
       title={regulation.reference}
       subtitle={regulation.title}
       onBack={onBack}
       actions={
-        regulation.text !== '' && (
-          <IconButton
-            icon={isFinding ? 'magnify-close' : 'magnify'}
-            label={isFinding ? 'Close search' : 'Search in this text'}
-            onPress={() => find.setQuery(isFinding ? null : '')}
-          />
+        isFinding ? (
+          <Button variant="text" label="Done" onPress={() => find.setQuery(null)} />
+        ) : (
+          regulation.text !== '' && (
+            <IconButton
+              icon="magnify"
+              label="Search in this text"
+              onPress={() => find.setQuery('')}
+            />
+          )
         )
       }
       toolbar={
@@ -118,6 +128,7 @@ export function OpenRegulation({ view, place, onBack, onCite, ...ways }: Props):
         regulation={regulation}
         reading={reading}
         target={target}
+        onTarget={setTarget}
         header={<Preface view={view} lackingParagraph={opening.lacking} />}
         footer={<Onward view={view} {...ways} />}
       />

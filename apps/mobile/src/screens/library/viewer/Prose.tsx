@@ -1,13 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon.tsx';
 import { radius, space } from '../../../theme/metrics.ts';
 import { fonts } from '../../../theme/typography.ts';
 import { usePalette } from '../../../theme/usePalette.tsx';
-import { MarkedText } from '../MarkedText.tsx';
-import { markingOf, type Reading } from './reading.ts';
+import type { Reading } from './reading.ts';
 import type { ProseBlock } from './textBlocks.ts';
+import { Words } from './Words.tsx';
 
 type Props = Readonly<{ block: ProseBlock; paragraph: string | undefined; reading: Reading }>;
 
@@ -15,9 +15,8 @@ const VARIANTS = { text: 'body', heading: 'strong', note: 'small', image: 'small
 
 export function Prose({ block, paragraph, reading }: Props): ReactElement {
   const { kind, marker, body, line } = block;
-  const { linksIn, onFollow, onChoose } = reading;
+  const { onChoose } = reading;
   const { outline } = usePalette();
-  const links = useMemo(() => linksIn(body), [linksIn, body]);
   // A screen reader cannot tap the paragraph itself without losing the links inside it.
   const choice =
     onChoose && paragraph && marker?.text
@@ -31,17 +30,17 @@ export function Prose({ block, paragraph, reading }: Props): ReactElement {
     <View style={[styles.row, kind === 'image' && [styles.image, { borderColor: outline }]]}>
       {kind === 'image' && <Icon name="image-off-outline" size={20} tone="quiet" />}
       {marker && (
-        <MarkedText
-          {...markingOf(marker, reading)}
+        <Words
+          piece={marker}
+          reading={reading}
           {...choice}
           variant={VARIANTS[kind]}
           style={styles.marker}
         />
       )}
-      <MarkedText
-        {...markingOf(body, reading)}
-        links={links}
-        onFollow={onFollow}
+      <Words
+        piece={body}
+        reading={reading}
         role={kind === 'heading' ? 'heading' : undefined}
         aria-level={kind === 'heading' ? 3 : undefined}
         variant={VARIANTS[kind]}
@@ -53,7 +52,7 @@ export function Prose({ block, paragraph, reading }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   marker: { minWidth: 28, fontFamily: fonts.semibold },
   body: { flex: 1 },
   image: {

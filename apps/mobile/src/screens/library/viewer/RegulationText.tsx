@@ -1,82 +1,140 @@
 import type { Regulation } from '@audit/contracts';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type ScrollViewInstance,
+  type ViewInstance,
+} from 'react-native';
 
+import { Button } from '../../../components/Button.tsx';
+import { space } from '../../../theme/metrics.ts';
+import { usePalette } from '../../../theme/usePalette.tsx';
 import { Block } from './Block.tsx';
 import type { Reading } from './reading.ts';
+import { stretchAround, withEarlier, withLater } from './stretch.ts';
 import { firstEndingAfter, textBlocks, type TextBlock } from './textBlocks.ts';
+
+/** An offset in the text to bring into view. A new object asks again. */
+export type Target = Readonly<{ start: number }>;
 
 type Props = Readonly<{
   regulation: Regulation;
   reading: Reading;
-  /** The place in the text to bring into view; a new object asks again. Null stays at the top. */
-  target: Readonly<{ start: number }> | null;
+  /** Null stays at the top. */
+  target: Target | null;
+  onTarget(target: Target): void;
   header: ReactElement;
   footer: ReactElement;
 }>;
 
 /** What is left above the place that is scrolled to, so that its context shows. */
-const HEADROOM = 72;
+const HEADROOM = 96;
+/** A place in this top share of the view is left where it is: no keyboard reaches it. */
+const IN_VIEW_SHARE = 0.45;
 
-/** Draws only the blocks near the screen, so a regulation of any size opens at once. */
-export function RegulationText({
-  regulation,
-  reading,
-  target,
-  header,
-  footer,
-}: Props): ReactElement {
+function indexOf(blocks: readonly TextBlock[], target: Target | null): number {
+  return Math.max(Math.min(firstEndingAfter(blocks, target?.start ?? 0), blocks.length - 1), 0);
+}
+
+/**
+ * Draws a stretch of the text around the target, so that a regulation of any size opens at once. A
+ * recycling list only estimates the height of what it has not drawn, and so misses a far paragraph.
+ */
+export function RegulationText(props: Props): ReactElement {
+  const { regulation, reading, target, onTarget, header, footer } = props;
+  const { divider } = usePalette();
   const blocks = useMemo(() => textBlocks(regulation), [regulation]);
-  const list = useRef<FlashListRef<TextBlock>>(null);
+  const index = indexOf(blocks, target);
+  const [stretch, setStretch] = useState(() => stretchAround(blocks, index));
+  if (blocks.length > 0 && (index < stretch.start || index >= stretch.end)) {
+    setStretch(stretchAround(blocks, index));
+  }
+
+  const scroller = useRef<ScrollViewInstance>(null);
+  const content = useRef<ViewInstance>(null);
+  const targeted = useRef<ViewInstance>(null);
+  const view = useRef({ top: 0, height: 0 });
   const [isLaidOut, setLaidOut] = useState(false);
-  const [initialIndex] = useState(() => (target ? indexOf(blocks, target.start) : 0));
 
   useEffect(() => {
-    if (isLaidOut && target && list.current) void reveal(list.current, blocks, target.start);
-  }, [isLaidOut, target, blocks]);
+    const block = blocks[index];
+    if (!isLaidOut || !target || !block || !content.current) return;
+    targeted.current?.measureLayout(content.current, (_x, y, _width, height) => {
+      const share = (target.start - block.start) / Math.max(block.end - block.start, 1);
+      const place = y + share * height;
+      const below = place - view.current.top;
+      if (below >= space.xl && below <= view.current.height * IN_VIEW_SHARE) return;
+      scroller.current?.scrollTo({ y: Math.max(place - HEADROOM, 0), animated: false });
+    });
+  }, [isLaidOut, target, blocks, index]);
+
+  function showEarlier(): void {
+    setStretch(withEarlier(blocks, stretch));
+    onTarget({ start: blocks[stretch.start]?.start ?? 0 });
+  }
+
+  const hasLater = stretch.end < blocks.length;
+  const showLater = (): void => setStretch(withLater(blocks, stretch));
+
+  function follow({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    view.current.top = contentOffset.y;
+    const screensLeft = (contentSize.height - contentOffset.y) / layoutMeasurement.height;
+    if (hasLater && screensLeft < 2) showLater();
+  }
 
   return (
-    <FlashList
-      ref={list}
-      data={blocks}
-      extraData={reading}
-      keyExtractor={({ start }) => String(start)}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item }) => (
-        <Block
-          block={item}
-          paragraph={regulation.outline[item.line]?.paragraph}
-          reading={reading}
-        />
-      )}
-      initialScrollIndex={initialIndex || undefined}
-      initialScrollIndexParams={{ viewOffset: -HEADROOM }}
-      onLoad={() => setLaidOut(true)}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+    <ScrollView
+      ref={scroller}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        setLaidOut(true);
+      }}
+      onScroll={({ nativeEvent }) => follow(nativeEvent)}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // In a browser `keyboardDismissMode` would also end the typing at each jump to a match.
+      onScrollBeginDrag={Keyboard.dismiss}
       tabIndex={0}
-    />
+      style={[styles.scroller, { borderTopColor: divider }]}
+    >
+      <View ref={content} collapsable={false}>
+        {header}
+        {stretch.start > 0 && (
+          <Button
+            variant="tonal"
+            label="Show earlier text"
+            onPress={showEarlier}
+            style={styles.more}
+          />
+        )}
+        {blocks.slice(stretch.start, stretch.end).map((block) => (
+          <View
+            key={block.start}
+            ref={block === blocks[index] ? targeted : null}
+            collapsable={false}
+          >
+            <Block
+              block={block}
+              paragraph={regulation.outline[block.line]?.paragraph}
+              reading={reading}
+            />
+          </View>
+        ))}
+        {hasLater ? (
+          <Button variant="tonal" label="Show more text" onPress={showLater} style={styles.more} />
+        ) : (
+          footer
+        )}
+      </View>
+    </ScrollView>
   );
 }
 
-function indexOf(blocks: readonly TextBlock[], offset: number): number {
-  return Math.max(Math.min(firstEndingAfter(blocks, offset), blocks.length - 1), 0);
-}
-
-/** A block's height is known only once it is drawn, so a place deep inside one takes a second step. */
-async function reveal(
-  list: FlashListRef<TextBlock>,
-  blocks: readonly TextBlock[],
-  offset: number,
-): Promise<void> {
-  const index = indexOf(blocks, offset);
-  const block = blocks[index];
-  if (!block) return;
-  const share = (offset - block.start) / Math.max(block.end - block.start, 1);
-  const within = (): number => share * (list.getLayout(index)?.height ?? 0);
-  const estimated = within();
-  await list.scrollToIndex({ index, viewOffset: estimated - HEADROOM });
-  if (within() !== estimated) await list.scrollToIndex({ index, viewOffset: within() - HEADROOM });
-}
+const styles = StyleSheet.create({
+  scroller: { borderTopWidth: StyleSheet.hairlineWidth },
+  more: { margin: space.lg },
+});

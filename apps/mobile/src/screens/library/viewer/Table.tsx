@@ -9,23 +9,25 @@ import {
 
 import { radius, space } from '../../../theme/metrics.ts';
 import { usePalette } from '../../../theme/usePalette.tsx';
-import { MarkedText } from '../MarkedText.tsx';
-import { markingOf, type Reading } from './reading.ts';
+import type { Reading } from './reading.ts';
 import type { TableBlock } from './textBlocks.ts';
+import { Words } from './Words.tsx';
 
 type Props = Readonly<{ block: TableBlock; reading: Reading }>;
 
 const LETTER_WIDTH = 8.5;
-/** In letters. A longer cell wraps. */
-const [NARROWEST, WIDEST] = [3, 22];
+
+/** In letters. A long cell wraps, so its column grows more slowly than its text does. */
+function columnWidth(longestCell: number): number {
+  return Math.min(Math.max(longestCell, 3), Math.max(2 * Math.sqrt(longestCell), 14), 30);
+}
 
 export function Table({ block, reading }: Props): ReactElement {
   const { card, divider, ground } = usePalette();
   const { fontScale } = useWindowDimensions();
   const scroller = useRef<ScrollViewInstance>(null);
   const widths = block.columnLengths.map(
-    (length) =>
-      Math.min(Math.max(length, NARROWEST), WIDEST) * LETTER_WIDTH * fontScale + 2 * space.md,
+    (length) => columnWidth(length) * LETTER_WIDTH * fontScale + 2 * space.md,
   );
 
   const at = reading.currentMatch?.start ?? -1;
@@ -35,10 +37,9 @@ export function Table({ block, reading }: Props): ReactElement {
     )
     .find((column) => column >= 0);
   const x = widths.slice(0, matchedColumn ?? 0).reduce((sum, width) => sum + width, 0);
-  // The list reuses this view for other tables, which must not inherit its position.
   useEffect(() => {
     scroller.current?.scrollTo({ x, animated: false });
-  }, [x, block]);
+  }, [x]);
 
   return (
     <ScrollView
@@ -70,12 +71,7 @@ export function Table({ block, reading }: Props): ReactElement {
                   style={[styles.cell, { width }]}
                 >
                   {cell && (
-                    <MarkedText
-                      {...markingOf(cell, reading)}
-                      links={reading.linksIn(cell)}
-                      onFollow={reading.onFollow}
-                      variant={isHeader ? 'label' : 'small'}
-                    />
+                    <Words piece={cell} reading={reading} variant={isHeader ? 'label' : 'small'} />
                   )}
                 </View>
               );

@@ -1,6 +1,6 @@
 import type { Citation } from '@audit/contracts';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, IconButton } from '../../../components/Button.tsx';
 import { Row } from '../../../components/Row.tsx';
@@ -38,9 +38,16 @@ export function ViewerFooter({ find, citation, hasParagraphs, onCite }: Props): 
   const disabled = find.matches.length === 0;
   return (
     <Row style={styles.bar}>
-      <Text variant="label" role="status" aria-live="polite" style={styles.count}>
-        {countOf(find)}
-      </Text>
+      <View style={styles.count}>
+        <Text variant="label" role="status" aria-live="polite">
+          {countOf(find)}
+        </Text>
+        {onCite && (
+          <Text variant="caption" tone="quiet" numberOfLines={1}>
+            {citation.paragraph ?? 'Whole text'}
+          </Text>
+        )}
+      </View>
       <IconButton
         icon="chevron-up"
         label="Previous match"
@@ -54,12 +61,7 @@ export function ViewerFooter({ find, citation, hasParagraphs, onCite }: Props): 
         onPress={() => find.step(1)}
       />
       {onCite && (
-        <Button
-          label={`Cite ${citation.paragraph ?? 'all'}`}
-          spokenLabel={label}
-          onPress={cite}
-          style={styles.cite}
-        />
+        <Button icon="format-quote-close" label="Cite" spokenLabel={label} onPress={cite} />
       )}
     </Row>
   );
@@ -69,5 +71,4 @@ const styles = StyleSheet.create({
   centred: { textAlign: 'center' },
   bar: { gap: 2 },
   count: { flex: 1 },
-  cite: { maxWidth: '45%' },
 });

@@ -24,7 +24,7 @@ export type TableBlock = Placed &
     columnLengths: readonly number[];
   }>;
 
-/** One row of the viewer's list. None is large, however long a line or a table is. */
+/** What the viewer draws at a time. None is large, however long a line or a table is. */
 export type TextBlock = ProseBlock | TableBlock;
 
 const LONGEST_PROSE = 2000;

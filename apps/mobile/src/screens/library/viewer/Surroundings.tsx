@@ -28,10 +28,12 @@ export function Preface({ view, lackingParagraph }: PrefaceProps): ReactElement 
       <Text role="heading" aria-level={2} variant="title">
         {regulation.title || regulation.reference}
       </Text>
-      <Text variant="small" tone="quiet">
-        {[edition.name, regulation.group].filter(Boolean).join(' · ')}
-        {`\nEdition: ${edition.label}`}
-      </Text>
+      <View>
+        <Text variant="small" tone="quiet">
+          {edition.name}
+        </Text>
+        <Text variant="label" tone="quiet">{`Edition: ${edition.label}`}</Text>
+      </View>
       {!regulation.text && (
         <Notice
           tone={NO_TEXT.tone}
@@ -118,6 +120,6 @@ export function Onward({ view, onOpen, onTurn, onContents }: OnwardProps): React
 }
 
 const styles = StyleSheet.create({
-  preface: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  preface: { gap: space.sm, padding: space.lg, paddingBottom: space.sm },
   onward: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xl },
 });
