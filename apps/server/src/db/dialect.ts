@@ -1,42 +1,64 @@
-import { PostgresAdapter, sql, type RawBuilder } from 'kysely';
+import { CompiledQuery, PostgresAdapter, sql, type RawBuilder } from 'kysely';
 
-import type { Db } from './tables.ts';
+import type { Db, Tables } from './tables.ts';
 
 // The few words in which SQLite and PostgreSQL differ. All other SQL is written once.
+
+type Row = Readonly<Record<string, string | number | null>>;
+type Source = Readonly<{ select: string; values: unknown[] }>;
+
+/** Enough to make the cost of a call small, and few enough for the statement to be used again. */
+const SQLITE_ROWS_PER_INSERT = 50;
 
 export function isPostgres(db: Db): boolean {
   return db.getExecutor().adapter instanceof PostgresAdapter;
 }
 
-/** A table with one `value` for each element, from one parameter however long the list is. */
-function elements(db: Db, list: readonly unknown[], as: 'text' | 'json'): RawBuilder<unknown> {
-  const json = JSON.stringify(list);
-  if (!isPostgres(db)) return sql`json_each(${json})`;
-  return as === 'text'
-    ? sql`jsonb_array_elements_text(${json}::jsonb)`
-    : sql`jsonb_array_elements(${json}::jsonb)`;
-}
-
-/** For the right side of an `in`. */
+/** For the right side of an `in`: one parameter, however long the list is. */
 export function anyOf(db: Db, ids: readonly string[]): RawBuilder<string> {
-  return sql<string>`(select value from ${elements(db, ids, 'text')})`;
+  const json = JSON.stringify(ids);
+  return isPostgres(db)
+    ? sql<string>`(select jsonb_array_elements_text(${json}::jsonb))`
+    : sql<string>`(select value from json_each(${json}))`;
 }
 
-/** Inserts any number of rows in one statement. A column is a number where the first row's is. */
-export async function insertRows<Row extends Record<string, string | number | null>>(
-  db: Db,
-  table: string,
-  rows: readonly Row[],
-  onConflict: RawBuilder<unknown> = sql``,
-): Promise<void> {
-  const [first] = rows;
-  if (!first) return;
-  const columns = Object.keys(first);
-  const picks = columns.map((column, index) =>
-    typeof first[column] === 'number' ? `cast(value ->> ${index} as bigint)` : `value ->> ${index}`,
+/** One round trip and one parameter. A column is a number where the first row's is. */
+function postgresSources(columns: readonly string[], rows: readonly Row[]): Source[] {
+  const picks = columns.map((column, at) =>
+    typeof rows[0]?.[column] === 'number' ? `(value ->> ${at})::bigint` : `value ->> ${at}`,
   );
-  const values = rows.map((row) => columns.map((column) => row[column]));
-  await sql`insert into ${sql.table(table)} (${sql.join(columns.map((column) => sql.ref(column)))})
-    select ${sql.raw(picks.join(', '))} from ${elements(db, values, 'json')} where true
-    ${onConflict}`.execute(db);
+  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  return [{ select: `select ${picks} from jsonb_array_elements($1::jsonb)`, values: [json] }];
+}
+
+function sqliteSources(columns: readonly string[], rows: readonly Row[]): Source[] {
+  const slots = `(${columns.map(() => '?')})`;
+  const sources: Source[] = [];
+  for (let start = 0; start < rows.length; start += SQLITE_ROWS_PER_INSERT) {
+    const some = rows.slice(start, start + SQLITE_ROWS_PER_INSERT);
+    const values = [];
+    for (const row of some) for (const column of columns) values.push(row[column]);
+    sources.push({ select: `values ${some.map(() => slots)}`, values });
+  }
+  return sources;
+}
+
+/** Inserts any number of rows, inside a transaction, and returns how many it wrote. */
+export async function insertRows(
+  db: Db,
+  table: keyof Tables,
+  rows: readonly Row[],
+  onConflict = '',
+): Promise<number> {
+  if (!rows[0]) return 0;
+  const columns = Object.keys(rows[0]);
+  let written = 0;
+  for (const { select, values } of (isPostgres(db) ? postgresSources : sqliteSources)(
+    columns,
+    rows,
+  )) {
+    const insert = `insert into ${table} (${columns}) ${select} ${onConflict}`;
+    written += Number((await db.executeQuery(CompiledQuery.raw(insert, values))).numAffectedRows);
+  }
+  return written;
 }

@@ -1,5 +1,4 @@
 import type { PushResult } from '@audit/contracts';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 import { anyOf, insertRows } from '../dialect.ts';
@@ -23,8 +22,8 @@ export async function storedOutcomes(
   return new Map(rows.map((row) => [row.change_id, JSON.parse(row.outcome)]));
 }
 
-export function appendToLog(db: Db, rows: readonly ChangeLogRow[]): Promise<void> {
-  return insertRows(db, 'change_log', rows, sql`on conflict do nothing`);
+export async function appendToLog(db: Db, rows: readonly ChangeLogRow[]): Promise<void> {
+  await insertRows(db, 'change_log', rows, 'on conflict do nothing');
 }
 
 export type LoggedAct = Readonly<{

@@ -27,14 +27,14 @@ export async function photoIdsOf(db: Db, auditId: string): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-export function insertWorkflows(db: Db, workflows: readonly Workflow[]): Promise<void> {
+export async function insertWorkflows(db: Db, workflows: readonly Workflow[]): Promise<void> {
   const rows = workflows.map((workflow) => ({
     id: workflow.id,
     org_id: workflow.orgId,
     audit_id: workflow.auditId,
     body: JSON.stringify(workflow),
   }));
-  return insertRows(db, 'workflow', rows);
+  await insertRows(db, 'workflow', rows);
 }
 
 export async function workflowsOf(db: Db, orgId: string): Promise<Workflow[]> {

@@ -1,5 +1,4 @@
 import type { Audit } from '@audit/contracts';
-import { sql } from 'kysely';
 
 import { anyOf, insertRows } from '../dialect.ts';
 import type { Db } from '../tables.ts';
@@ -24,7 +23,7 @@ export async function storeTeam({ db, stamp }: Write, audit: Audit): Promise<voi
       stamp,
       active: 1,
     })),
-    sql`on conflict (user_id, audit_id) do update set stamp = excluded.stamp, active = 1
+    `on conflict (user_id, audit_id) do update set stamp = excluded.stamp, active = 1
       where audit_member.active = 0`,
   );
 }

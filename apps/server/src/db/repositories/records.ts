@@ -32,8 +32,10 @@ export function nextVersion<Kind extends Entity>(
   next: Omit<Stored<Kind>, keyof WriteTrail>,
   writer: string,
 ): Stored<Kind> {
-  const trail = trailAfterWrite(current, writer);
-  return { ...next, ...trail, record: next.record && { ...next.record, rev: trail.rev } };
+  const { entity, id, orgId, auditId, readerId } = next;
+  const { rev, otherWriterRev } = trailAfterWrite(current, writer);
+  const record = next.record && { ...next.record, rev };
+  return { entity, id, orgId, auditId, readerId, rev, writer, otherWriterRev, record };
 }
 
 function fromRow<Kind extends Entity>(row: RecordRow): Stored<Kind> {
@@ -91,7 +93,10 @@ export async function recordsWhere<Kind extends Entity>(
   return (await query.orderBy('id').execute()).map((row) => JSON.parse(row.body));
 }
 
-export function writeStored({ db, stamp }: Write, versions: readonly Stored[]): Promise<void> {
+export async function writeStored(
+  { db, stamp }: Write,
+  versions: readonly Stored[],
+): Promise<void> {
   const rows = versions.map((stored): RecordRow => ({
     entity: stored.entity,
     id: stored.id,
@@ -105,14 +110,16 @@ export function writeStored({ db, stamp }: Write, versions: readonly Stored[]): 
     deleted: stored.record ? 0 : 1,
     body: JSON.stringify(copyOf(stored)),
   }));
-  return insertRows(
+  const written = await insertRows(
     db,
     'record',
     rows,
-    sql`on conflict (entity, id) do update set stamp = excluded.stamp, rev = excluded.rev,
+    `on conflict (entity, id) do update set stamp = excluded.stamp, rev = excluded.rev,
       writer = excluded.writer, other_writer_rev = excluded.other_writer_rev,
       deleted = excluded.deleted, body = excluded.body where record.org_id = excluded.org_id`,
   );
+  // Two organisations hold different locks, so both can find one new id free at the same moment.
+  if (written < rows.length) throw new Error("A record's id belongs to another organisation.");
 }
 
 /** Writes as the server, and returns what it wrote. A record that would not change is left out. */
