@@ -28,6 +28,7 @@ async function tourChecklist(page: Page, look: Look) {
   await look('regulation', /^MOE 1.1/);
   await back(page);
   await tap(page, 'Non-compliant', 'radio');
+  await page.getByLabel('Title').waitFor();
   await look('finding-editor', 'New finding');
   await tap(page, /^Category/);
   await look('taxonomy', 'Category');

@@ -3,15 +3,12 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 
 import { organisationChoice } from '../application/organisations.ts';
 import { preferences } from '../application/preferences.ts';
-import { TitleBarBadge } from '../components/TitleBar.tsx';
 import { OrganisationContext } from '../hooks/services.ts';
 import { useLive } from '../hooks/useLive.ts';
 import { StartingScreen } from '../screens/entry/StartingScreen.tsx';
-import { SyncBadge } from '../screens/sync/SyncBadge.tsx';
+import { WithSyncBadge } from '../screens/sync/SyncBadge.tsx';
 import { usePalette, type ThemeMode } from '../theme/usePalette.tsx';
 import { MainStack } from './MainStack.tsx';
-
-const BADGE = <SyncBadge />;
 
 function useNavigationTheme(): Theme {
   const palette = usePalette();
@@ -44,11 +41,11 @@ export function SignedIn({
   const { chosen } = choice.value;
   return (
     <OrganisationContext value={chosen}>
-      <TitleBarBadge value={BADGE}>
+      <WithSyncBadge>
         <NavigationContainer key={chosen?.id} theme={theme} documentTitle={{ enabled: false }}>
           <MainStack hasOrganisation={chosen !== null} />
         </NavigationContainer>
-      </TitleBarBadge>
+      </WithSyncBadge>
     </OrganisationContext>
   );
 }

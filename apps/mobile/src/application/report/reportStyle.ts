@@ -18,7 +18,7 @@ export const REPORT_STYLE = markup`
   .facts td { white-space: pre-wrap; }
   .counts th + th, .counts td + td { width: 12%; text-align: right; }
   .group th, .total td { background: #f1efea; color: #1b1c1a; font-weight: 700; }
-  .brief { white-space: nowrap; }
+  .brief { width: 1%; white-space: nowrap; }
   .eyebrow { color: #00714f; font-weight: 700; }
   .quiet, figcaption { color: #5d605b; font-size: 8.5pt; }
   .draft { margin-bottom: 10pt; padding: 6pt 8pt; background: #faeac8; font-weight: 700; }
@@ -28,7 +28,7 @@ export const REPORT_STYLE = markup`
   article.level2 { border-color: #c98a10; }
   .non_compliant, .unsatisfactory { color: #b3261e; font-weight: 700; }
   figure { display: inline-block; width: 31%; margin: 6pt 2% 0 0; vertical-align: top; }
-  img { display: block; max-width: 100%; max-height: 55mm; }
+  img { display: block; margin-bottom: 2pt; max-width: 100%; max-height: 55mm; }
   .signatures { display: flex; gap: 24pt; margin-top: 48pt; }
   .signatures div { flex: 1; padding-top: 4pt; border-top: 0.75pt solid #1b1c1a; }
 `;

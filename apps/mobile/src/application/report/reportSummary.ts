@@ -1,12 +1,5 @@
 import { ANSWER_RESULTS } from '@audit/contracts';
-import {
-  AUDIT_STATE_WORDS,
-  formatDay,
-  formatTime,
-  levelCounts,
-  RESULT_WORDS,
-  standardsCounted,
-} from '@audit/domain';
+import { formatDay, formatTime, levelCounts, RESULT_WORDS, standardsCounted } from '@audit/domain';
 
 import { markup, type Markup } from './markup.ts';
 import type { AnsweredItem, ReportData } from './reportData.ts';
@@ -41,7 +34,7 @@ export function particulars(data: ReportData): Markup {
     ['Planned date', formatDay(audit.plannedDate)],
     ['Closed', audit.closedAt && formatTime(audit.closedAt)],
     ['Submitted', audit.submittedAt && formatTime(audit.submittedAt)],
-    ['State', `${AUDIT_STATE_WORDS[audit.state]} on ${formatDay(data.today)}`],
+    ['Report made', formatDay(data.today)],
     ['Scope', audit.scope],
     ['Lead auditor', nameOf(audit.leadUserId)],
     ['Team', audit.teamUserIds.map(nameOf).join(', ')],

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { syncSummary } from '../../application/sync/syncCentre.ts';
+import { syncSummary, type SyncSummary } from '../../application/sync/syncCentre.ts';
 import { Icon } from '../../components/Icon.tsx';
 import { SYNC_LOOKS } from '../../components/looks.ts';
 import type { Look } from '../../components/Tag.tsx';
 import { Tappable } from '../../components/Tappable.tsx';
 import { Text } from '../../components/Text.tsx';
+import { TitleBarBadge } from '../../components/TitleBar.tsx';
 import { useOnline } from '../../hooks/services.ts';
 import { useLive } from '../../hooks/useLive.ts';
 import { space, TARGET } from '../../theme/metrics.ts';
@@ -15,11 +16,9 @@ import type { Navigation } from '../routes.ts';
 
 const OFFLINE: Look = { label: 'Offline', icon: 'cloud-off-outline', tone: 'neutral' };
 
-/** The one badge in every title bar, which leads to the Sync centre. */
-export function SyncBadge(): ReactNode {
+function SyncBadge({ state, waiting }: SyncSummary): ReactElement {
   const navigation = useNavigation<Navigation>();
   const online = useOnline();
-  const { state = 'synced', waiting = 0 } = useLive(syncSummary).value ?? {};
   const { label, icon, tone } = !online && state === 'synced' ? OFFLINE : SYNC_LOOKS[state];
   const words = state === 'pending' ? `${waiting > 999 ? '999+' : waiting} to send` : label;
   return (
@@ -33,6 +32,24 @@ export function SyncBadge(): ReactNode {
         {words}
       </Text>
     </Tappable>
+  );
+}
+
+const SummaryContext = createContext<SyncSummary | undefined>(undefined);
+
+function CurrentBadge(): ReactNode {
+  const summary = useContext(SummaryContext);
+  return summary && <SyncBadge {...summary} />;
+}
+
+const BADGE = <CurrentBadge />;
+
+/** Puts the badge in every title bar. One read serves them all, so none shows a stale "Synced". */
+export function WithSyncBadge({ children }: Readonly<{ children: ReactNode }>): ReactElement {
+  return (
+    <SummaryContext value={useLive(syncSummary).value}>
+      <TitleBarBadge value={BADGE}>{children}</TitleBarBadge>
+    </SummaryContext>
   );
 }
 
