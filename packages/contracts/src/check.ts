@@ -85,3 +85,7 @@ export function checked<Schema extends TSchema>(
   const [error] = validatorOf(schema).errors ?? [];
   throw new Refusal(code, error && describe(error, subject));
 }
+
+export function isJpeg(bytes: Uint8Array): boolean {
+  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
+}

@@ -1,5 +1,6 @@
 import {
   AuditPackage,
+  isJpeg,
   LinkFailure,
   matches,
   PhotoReply,
@@ -97,7 +98,7 @@ export function createLink(calls: ServerCalls, first: Tokens, keeper: SessionKee
       signed((token) => verified(PhotoReply, calls.uploadPhoto(token, ...rest))),
     async downloadPhoto(photoId) {
       const bytes = await signed((token) => calls.downloadPhoto(token, photoId));
-      if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new LinkFailure('bad_reply');
+      if (!isJpeg(bytes)) throw new LinkFailure('bad_reply');
       return bytes;
     },
     submit: (...rest) => signed((token) => verified(SubmitReply, calls.submit(token, ...rest))),

@@ -1,6 +1,7 @@
 import { membershipId, Refusal, type Audit, type Permission } from '@audit/contracts';
 import { isOnTeam, type Actor } from '@audit/domain';
 
+import { wasEverMember } from '../db/repositories/members.ts';
 import { currentEpoch } from '../db/repositories/organisations.ts';
 import { recordById, recordsWhere } from '../db/repositories/records.ts';
 import type { Db } from '../db/tables.ts';
@@ -11,6 +12,11 @@ export function permissionsOf(db: Db, userId: string): Promise<Permission[]> {
 
 export function permissionIn(db: Db, orgId: string, userId: string): Promise<Permission | null> {
   return recordById(db, 'permission', membershipId(orgId, userId));
+}
+
+/** Someone who was taken off the team may still hand in what they did. */
+export async function isOrWasOnTeam(db: Db, audit: Audit, userId: string): Promise<boolean> {
+  return isOnTeam(audit, userId) || wasEverMember(db, audit.id, userId);
 }
 
 /** An audit that does not exist is refused just like one that is not the user's. */

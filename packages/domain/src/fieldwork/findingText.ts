@@ -1,5 +1,6 @@
 import { LIMITS, type Audit, type Citation, type Finding, type Level } from '@audit/contracts';
 
+import { referenceList } from '../regulations/citations.ts';
 import { counted } from './counted.ts';
 import { formatDay } from './formats.ts';
 import { FINDING_STATE_WORDS } from './words.ts';
@@ -71,7 +72,7 @@ export function findingFacts(worded: WordedFinding): (readonly [name: string, va
 /** Plain text for a message or an e-mail, which reads on its own. */
 export function findingAsText(worded: WordedFinding, audit: Pick<Audit, 'title' | 'site'>): string {
   const { finding, level } = worded;
-  const references = finding.citations.map(({ reference }) => reference).join('; ');
+  const references = referenceList(finding.citations);
   const part = (name: string, ...lines: string[]): string[] =>
     lines.some((line) => line.trim()) ? [name, ...lines] : [];
   const photos = finding.photoIds.length;

@@ -1,6 +1,6 @@
 import { LEVELS, type Finding, type Level, type Standard } from '@audit/contracts';
 
-import { levelWord } from '../regulations/standards.ts';
+import { levelWord, wordingStandard } from '../regulations/standards.ts';
 import type { Progress } from './progress.ts';
 
 type Graded = Pick<Finding, 'level' | 'citations'>;
@@ -16,14 +16,14 @@ export function levelCounts(
   standards: readonly Standard[],
   ownStandardId: string | undefined,
 ): LevelCount[] {
-  const byId = new Map(standards.map((standard) => [standard.id, standard]));
+  const own = standards.find(({ id }) => id === ownStandardId);
   return LEVELS.flatMap((level) => {
     const counts = new Map<string, number>();
     for (const { citations } of findings.filter((finding) => finding.level === level)) {
-      const word = levelWord(byId.get(citations[0]?.standardId ?? ''), level);
+      const word = levelWord(wordingStandard(standards, citations), level);
       counts.set(word, (counts.get(word) ?? 0) + 1);
     }
-    if (counts.size === 0) counts.set(levelWord(byId.get(ownStandardId ?? ''), level), 0);
+    if (counts.size === 0) counts.set(levelWord(own, level), 0);
     return [...counts].map(([word, count]) => ({ level, word, count }));
   });
 }

@@ -8,6 +8,11 @@ type Named = Pick<Regulation, 'id' | 'standardId' | 'reference'>;
 /** Lines of a regulation's text, counted from zero; `end` is the first line after them. */
 export type LineRange = Readonly<{ start: number; end: number }>;
 
+/** On one line, as a checklist's cell would list them. */
+export function referenceList(citations: readonly Citation[]): string {
+  return citations.map(({ reference }) => reference).join('; ');
+}
+
 export function citationOf(regulation: Named, paragraph: string | null = null): Citation {
   const { id, standardId, reference } = regulation;
   return {

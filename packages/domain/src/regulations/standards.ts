@@ -1,4 +1,4 @@
-import type { Level, Period, Standard } from '@audit/contracts';
+import type { Citation, Level, Period, Standard } from '@audit/contracts';
 
 import { PLAIN_REFERENCES, REFERENCE_STYLES } from './referenceStyles.ts';
 
@@ -87,7 +87,15 @@ export function companyStandard(orgId: string | null, code: string, title = code
   return { id, code, title, orgId, ...NUMBERED_LEVELS, references: PLAIN_REFERENCES, rev: 0 };
 }
 
-/** Pass the standard of the first citation; with none, the levels go by their numbers. */
+/** The standard whose words name a finding's level. */
+export function wordingStandard(
+  standards: readonly Standard[],
+  citations: readonly Citation[],
+): Standard | undefined {
+  return standards.find(({ id }) => id === citations[0]?.standardId);
+}
+
+/** With no standard, the levels go by their numbers. */
 export function levelWord(
   standard: Pick<Standard, 'levelWords'> | null | undefined,
   level: Level,

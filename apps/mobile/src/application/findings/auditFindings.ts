@@ -4,7 +4,9 @@ import {
   findingGaps,
   findingHints,
   levelWord,
+  standardsCounted,
   twinsAmong,
+  wordingStandard,
   type FindingGap,
   type FindingHint,
   type SyncState,
@@ -42,16 +44,8 @@ export function standardsInForce(
   citations: readonly Citation[],
 ): Standard[] {
   const cited = citations.map(({ standardId }) => standardId);
-  const ids = cited.length > 0 ? cited : audit.standardIds.slice(0, 1);
-  return standards.filter(({ id }) => ids.includes(id));
-}
-
-/** The standard whose words name a finding's level. */
-export function wordingStandard(
-  standards: readonly Standard[],
-  citations: readonly Citation[],
-): Standard | undefined {
-  return standards.find(({ id }) => id === citations[0]?.standardId);
+  const ids = standardsCounted(cited, audit.standardIds);
+  return standards.filter(({ id }) => ids.has(id));
 }
 
 /** `today` is the device's calendar day, which tells whether a due date has passed. */

@@ -1,9 +1,10 @@
-import type { Citation, Inspection } from '@audit/contracts';
+import type { Inspection } from '@audit/contracts';
 import {
   findingFacts,
   formatTime,
   INSPECTION_KIND_WORDS,
   INSPECTION_RESULT_WORDS,
+  referenceList,
   RESULT_WORDS,
   type PhotoFields,
   type WordedFinding,
@@ -16,9 +17,6 @@ import { factTable, particulars, results } from './reportSummary.ts';
 
 /** `data:` addresses by photo id. */
 export type InlinePhotos = ReadonlyMap<string, string>;
-
-const references = (citations: readonly Citation[]): string =>
-  citations.map(({ reference }) => reference).join('; ');
 
 function figures({ photoIds, photoNotes }: PhotoFields, photos: InlinePhotos): Markup[] {
   return photoIds.map((id) => {
@@ -39,7 +37,7 @@ function findingArticle(worded: WordedFinding, photos: InlinePhotos): Markup {
     text.trim() !== '' && markup`<h4>${name}</h4><p>${text.trim()}</p>`;
   return markup`<article class="${finding.level}">
     <h3>${finding.number} · ${level && `${level} · `}${finding.title}</h3>
-    ${part('Requirement', `${references(finding.citations)}\n${finding.requirement}`)}
+    ${part('Requirement', `${referenceList(finding.citations)}\n${finding.requirement}`)}
     ${part('Evidence', finding.evidence)}${part('Statement', finding.description)}
     ${factTable(findingFacts(worded))}${figures(finding, photos)}</article>`;
 }
@@ -56,7 +54,7 @@ function answerRow(
   photos: InlinePhotos,
 ): Markup {
   return markup`<tr><td class="brief">${number}</td>
-    <td><p>${question}</p><p class="quiet">${references(citations)}</p><p><i>${answer?.comment}</i></p>${answer && figures(answer, photos)}</td>
+    <td><p>${question}</p><p class="quiet">${referenceList(citations)}</p><p><i>${answer?.comment}</i></p>${answer && figures(answer, photos)}</td>
     <td class="brief ${answer?.result}">${answer?.result ? RESULT_WORDS[answer.result] : 'Unanswered'}</td></tr>`;
 }
 

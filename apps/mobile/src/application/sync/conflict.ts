@@ -1,5 +1,5 @@
 import type { Finding } from '@audit/contracts';
-import { FINDING_STATE_WORDS, findingFacts, formatTime } from '@audit/domain';
+import { FINDING_STATE_WORDS, findingFacts, formatTime, referenceList } from '@audit/domain';
 
 import { pendingChanges, type PendingChange } from '../../db/repositories/queue.ts';
 import { serverCopy } from '../../db/repositories/records.ts';
@@ -33,7 +33,7 @@ function fieldsOf(described: DescribedFinding): Map<string, string> {
   return new Map([
     ['Title', finding.title],
     ['Level', level ?? ''],
-    ['References', finding.citations.map(({ reference }) => reference).join('; ')],
+    ['References', referenceList(finding.citations)],
     ['Requirement', finding.requirement],
     ['Evidence', finding.evidence],
     ['Statement', finding.description],

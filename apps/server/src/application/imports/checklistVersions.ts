@@ -1,5 +1,5 @@
 import { LIMITS, Refusal, type Checklist } from '@audit/contracts';
-import { counted } from '@audit/domain';
+import { counted, itemsOf } from '@audit/domain';
 
 import { findChecklist } from '../../db/repositories/content.ts';
 import type { Db } from '../../db/tables.ts';
@@ -38,7 +38,7 @@ function arranged(items: readonly DraftItem[]): DraftItem[][] {
 
 function changesNote(before: readonly (DraftItem & { id: string })[], after: Checklist): string {
   const questions = new Map(before.map(({ id, question }) => [id, question]));
-  const items = after.sections.flatMap((section) => section.items);
+  const items = itemsOf(after);
   const kept = items.filter(({ id }) => questions.has(id));
   const reworded = kept.filter(({ id, question }) => questions.get(id) !== question);
   return `Since the last version: ${counted(items.length - kept.length, 'item')} added, ${before.length - kept.length} removed, ${reworded.length} reworded.`;

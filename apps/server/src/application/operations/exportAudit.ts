@@ -1,5 +1,10 @@
 import { Refusal, type Answer, type Inspection } from '@audit/contracts';
-import { INSPECTION_KIND_WORDS, INSPECTION_RESULT_WORDS, RESULT_WORDS } from '@audit/domain';
+import {
+  INSPECTION_KIND_WORDS,
+  INSPECTION_RESULT_WORDS,
+  referenceList,
+  RESULT_WORDS,
+} from '@audit/domain';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -37,7 +42,7 @@ function tablesOf(whole: WholeAudit): Record<string, string> {
       {
         Section: ({ section }) => section,
         Item: ({ item }) => itemLabel(item),
-        Citations: ({ item }) => item.citations.map(({ reference }) => reference).join('; '),
+        Citations: ({ item }) => referenceList(item.citations),
         Result: ({ answer }) => (answer?.result ? RESULT_WORDS[answer.result] : null),
         Comment: ({ answer }) => answer?.comment ?? null,
         'Answered by': ({ answer }) => authorOf(answer),

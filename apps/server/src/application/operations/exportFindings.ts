@@ -1,5 +1,5 @@
 import { Refusal } from '@audit/contracts';
-import { byFindingNumber, FINDING_STATE_WORDS } from '@audit/domain';
+import { byFindingNumber, FINDING_STATE_WORDS, referenceList } from '@audit/domain';
 import { extname } from 'node:path';
 
 import { workflowsOf } from '../../db/repositories/evidence.ts';
@@ -9,16 +9,16 @@ import { inSnapshot } from '../../db/transactions.ts';
 import type { Server } from '../server.ts';
 import { csvText, type Columns } from './csv.ts';
 import { jsonText, saveFile } from './files.ts';
-import { pinnedChecklist, wordedFindings, wordingFor, type WordedFinding } from './wording.ts';
+import { pinnedChecklist, exportedFindings, wordingFor, type ExportedFinding } from './wording.ts';
 
 const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
-export const FINDING_COLUMNS: Columns<WordedFinding> = {
+export const FINDING_COLUMNS: Columns<ExportedFinding> = {
   'Workflow id': (finding) => finding.workflowId,
   Number: (finding) => finding.number,
   Title: (finding) => finding.title,
   Level: (finding) => finding.levelWord,
-  Citations: (finding) => finding.citations.map(({ reference }) => reference).join('; '),
+  Citations: (finding) => referenceList(finding.citations),
   Description: (finding) => finding.description,
   Evidence: (finding) => finding.evidence,
   Requirement: (finding) => finding.requirement,
@@ -41,17 +41,17 @@ export const FINDING_COLUMNS: Columns<WordedFinding> = {
   'Finding id': (finding) => finding.id,
 };
 
-async function submittedFindings(db: Db, orgId: string): Promise<WordedFinding[]> {
+async function submittedFindings(db: Db, orgId: string): Promise<ExportedFinding[]> {
   const wording = await wordingFor(db, orgId);
   const findings = (await workflowsOf(db, orgId)).map(({ finding }) => finding);
   const byAudit = Map.groupBy(findings.sort(byFindingNumber), ({ auditId }) => auditId);
   const audits = (await recordsWhere(db, 'audit', { orgIds: [orgId] })).sort((a, b) =>
     (a.submittedAt ?? '').localeCompare(b.submittedAt ?? ''),
   );
-  const worded: WordedFinding[][] = [];
+  const worded: ExportedFinding[][] = [];
   for (const audit of audits) {
     const own = byAudit.get(audit.id);
-    if (own) worded.push(wordedFindings(wording, audit, await pinnedChecklist(db, audit), own));
+    if (own) worded.push(exportedFindings(wording, audit, await pinnedChecklist(db, audit), own));
   }
   return worded.flat();
 }

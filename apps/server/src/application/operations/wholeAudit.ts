@@ -16,7 +16,7 @@ import { recordsWhere } from '../../db/repositories/records.ts';
 import type { ChangeLogRow, Db } from '../../db/tables.ts';
 import { digest } from '../digest.ts';
 import { requireAudit } from '../setup/audits.ts';
-import { pinnedChecklist, wordedFindings, wordingFor, type WordedFinding } from './wording.ts';
+import { pinnedChecklist, exportedFindings, wordingFor, type ExportedFinding } from './wording.ts';
 
 type LogEntry = Readonly<
   Record<'at' | 'userId' | 'entity' | 'entityId' | 'op', string> & {
@@ -32,7 +32,7 @@ export type WholeAudit = Readonly<{
   /** Those that it cites, in its pinned editions. */
   regulations: Regulation[];
   answers: Answer[];
-  findings: WordedFinding[];
+  findings: ExportedFinding[];
   inspections: Inspection[];
   lateEntries: LateEntry[];
   /** `file` is null for a photo that a record names but that never reached the server. */
@@ -98,7 +98,7 @@ export async function wholeAudit(db: Db, auditId: string): Promise<WholeAudit> {
     checklist,
     regulations: regulations.flat(),
     answers,
-    findings: wordedFindings(wording, audit, checklist, findings),
+    findings: exportedFindings(wording, audit, checklist, findings),
     inspections: inspections.sort((a, b) => a.at.localeCompare(b.at)),
     lateEntries,
     photos: [...photoIds].map((id) => ({ id, file: received.has(id) ? photoFile(id) : null })),

@@ -1,5 +1,5 @@
 import type { Audit, Checklist, ChecklistItem, Finding, Standard } from '@audit/contracts';
-import { itemsOf, levelWord } from '@audit/domain';
+import { itemsOf, levelWord, wordingStandard } from '@audit/domain';
 
 import { findChecklist } from '../../db/repositories/content.ts';
 import { allAccounts, type AccountListing } from '../../db/repositories/listings.ts';
@@ -14,7 +14,7 @@ export type Wording = Readonly<{
   accounts: ReadonlyMap<string, AccountListing>;
 }>;
 
-export type WordedFinding = Finding &
+export type ExportedFinding = Finding &
   Readonly<{
     workflowId: string | null;
     levelWord: string;
@@ -49,16 +49,16 @@ export async function pinnedChecklist(db: Db, audit: Audit): Promise<Checklist> 
   return stored.checklist;
 }
 
-export function wordedFindings(
+export function exportedFindings(
   wording: Wording,
   audit: Audit,
   checklist: Checklist,
   findings: readonly Finding[],
-): WordedFinding[] {
+): ExportedFinding[] {
   const items = new Map(itemsOf(checklist).map((item) => [item.id, itemLabel(item)]));
   const labelOf = (id: string | null): string => wording.taxonomy.get(id ?? '')?.label ?? '';
   return findings.map((finding) => {
-    const standard = wording.standards.find(({ id }) => id === finding.citations[0]?.standardId);
+    const standard = wordingStandard(wording.standards, finding.citations);
     return {
       ...finding,
       workflowId: finding.serverWorkflowId,

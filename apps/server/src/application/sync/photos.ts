@@ -1,10 +1,15 @@
-import { LIMITS, photoPath, Refusal, type PhotoQuery, type PhotoReply } from '@audit/contracts';
-import { isOnTeam } from '@audit/domain';
+import {
+  isJpeg,
+  LIMITS,
+  photoPath,
+  Refusal,
+  type PhotoQuery,
+  type PhotoReply,
+} from '@audit/contracts';
 
 import { findPhoto, insertPhotoOnce } from '../../db/repositories/evidence.ts';
-import { wasEverMember } from '../../db/repositories/members.ts';
 import { recordById } from '../../db/repositories/records.ts';
-import { permissionIn, visibleAudit } from '../access.ts';
+import { isOrWasOnTeam, permissionIn, visibleAudit } from '../access.ts';
 import type { Server } from '../server.ts';
 
 /** Photos that come late are taken too, after the submit or from someone taken off the team. */
@@ -17,11 +22,7 @@ export async function uploadPhoto(
   const { db } = server;
   const audit = await recordById(db, 'audit', auditId);
   const grants = audit && (await permissionIn(db, audit.orgId, userId));
-  if (
-    !audit ||
-    !grants ||
-    !(isOnTeam(audit, userId) || (await wasEverMember(db, auditId, userId)))
-  ) {
+  if (!audit || !grants || !(await isOrWasOnTeam(db, audit, userId))) {
     throw new Refusal('no_access');
   }
   if (!grants.canAnswer && !grants.canRaiseFindings) {
@@ -29,7 +30,7 @@ export async function uploadPhoto(
   }
   if (jpeg.length > LIMITS.photoBytes)
     throw new Refusal('too_large', 'A photo can be at most 10 MB.');
-  if (jpeg[0] !== 0xff || jpeg[1] !== 0xd8 || jpeg[2] !== 0xff) {
+  if (!isJpeg(jpeg)) {
     throw new Refusal('unsupported_type', 'A photo must be a JPEG.');
   }
   const photo = {

@@ -1,11 +1,10 @@
-import { formatDay, levelWord } from '@audit/domain';
+import { formatDay, levelWord, wordingStandard } from '@audit/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ItemView } from '../../../application/checklist/itemViews.ts';
 import type { SectionHeading } from '../../../application/checklist/outline.ts';
 import { answerItem } from '../../../application/fieldwork/answers.ts';
-import { wordingStandard } from '../../../application/findings/auditFindings.ts';
 import { Field } from '../../../components/Field.tsx';
 import { Notice } from '../../../components/Notice.tsx';
 import { Row } from '../../../components/Row.tsx';

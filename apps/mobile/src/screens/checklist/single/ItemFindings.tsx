@@ -1,9 +1,8 @@
-import { FINDING_STATE_WORDS, levelWord } from '@audit/domain';
+import { FINDING_STATE_WORDS, levelWord, wordingStandard } from '@audit/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { ItemView } from '../../../application/checklist/itemViews.ts';
-import { wordingStandard } from '../../../application/findings/auditFindings.ts';
 import { Card } from '../../../components/Card.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { Notice } from '../../../components/Notice.tsx';

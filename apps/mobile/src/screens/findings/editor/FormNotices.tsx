@@ -1,10 +1,7 @@
-import { formatDay, levelWord } from '@audit/domain';
+import { formatDay, levelWord, wordingStandard } from '@audit/domain';
 import { useState, type ReactElement } from 'react';
 
-import {
-  wordingStandard,
-  type ListedFinding,
-} from '../../../application/findings/auditFindings.ts';
+import { type ListedFinding } from '../../../application/findings/auditFindings.ts';
 import { contentOf, type FindingInput } from '../../../application/findings/findingDraft.ts';
 import type { EditorContext } from '../../../application/findings/openFinding.ts';
 import { Notice } from '../../../components/Notice.tsx';

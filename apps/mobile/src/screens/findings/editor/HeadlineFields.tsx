@@ -1,8 +1,7 @@
 import { LEVELS, LIMITS } from '@audit/contracts';
-import { levelWord } from '@audit/domain';
+import { levelWord, wordingStandard } from '@audit/domain';
 import { useState, type ReactElement } from 'react';
 
-import { wordingStandard } from '../../../application/findings/auditFindings.ts';
 import type { EditorContext } from '../../../application/findings/openFinding.ts';
 import { Choices } from '../../../components/Choices.tsx';
 import { LEVEL_LOOKS } from '../../../components/looks.ts';

@@ -1,8 +1,8 @@
 import { Refusal, type Audit, type Change, type LateEntry } from '@audit/contracts';
 import { isOnTeam, permissionRefusal, type AuditAction } from '@audit/domain';
 
-import { wasEverMember } from '../../../db/repositories/members.ts';
 import { putRecords, type Stored } from '../../../db/repositories/records.ts';
+import { isOrWasOnTeam } from '../../access.ts';
 import { teamOf } from '../../auditRecords.ts';
 import { digest } from '../../digest.ts';
 import type { Batch } from './batch.ts';
@@ -12,7 +12,7 @@ export async function reachableAudit(batch: Batch, auditId: string): Promise<Aud
   const { userId, write } = batch;
   const audit = (await batch.get('audit', auditId))?.record;
   if (!audit || !batch.actorIn(audit.orgId).grants) throw new Refusal('no_access');
-  if (isOnTeam(audit, userId) || (await wasEverMember(write.db, auditId, userId))) return audit;
+  if (await isOrWasOnTeam(write.db, audit, userId)) return audit;
   throw new Refusal('no_access');
 }
 
