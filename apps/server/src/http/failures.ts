@@ -28,6 +28,9 @@ export function sendFailure(
 ): void {
   const { status, code, message, extra } = refusalFor(error, request);
   if (code === 'too_many_attempts') reply.header('retry-after', LIMITS.failedSignInWindowMs / 1000);
+  // Fastify would hang up on a body that is still arriving, and its sender would see a broken
+  // connection in place of this reply. A packed body is still cut off, so that none is unpacked.
+  if (status === 413 && !request.headers['content-encoding']) reply.removeHeader('connection');
   reply
     .code(status)
     .type('application/json')

@@ -104,3 +104,12 @@ test('sign-ins that arrive together count against the limit only if they fail', 
     ...Array(15).fill(429),
   ]);
 });
+
+test('a body far past the limit gets its refusal, not a broken connection', async () => {
+  const lead = await (await servedWorld()).as('lead');
+  for (let round = 0; round < 5; round++) {
+    const { status, headers } = await lead.upload('p1', 'hangar', new Uint8Array(30e6));
+    expect(status).toBe(413);
+    expect(headers.get('connection')).not.toBe('close');
+  }
+});
