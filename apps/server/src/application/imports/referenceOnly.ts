@@ -36,12 +36,13 @@ export function referenceOnlyEntries(library: Library, declared: Standard): Refe
   ): Promise<Step[]> {
     const latest = library.editions.find((edition) => edition.documentId === documentId);
     const held = new Map(
-      (latest ? await regulationsOf(db, latest) : []).map(({ id, reference }) => [id, reference]),
+      (latest ? await regulationsOf(db, latest) : []).map((entry) => [entry.id, entry]),
     );
     if ([...references.keys()].every((id) => held.has(id))) return [];
     const version = (latest?.version ?? 0) + 1;
     const common = { standardId: standard.id, documentId, version };
-    const entries = [...new Map([...references, ...held])].map(([id, reference]): Regulation => ({
+    const added = [...references].filter(([id]) => !held.has(id));
+    const blanks = added.map(([id, reference]): Regulation => ({
       id,
       ...common,
       reference,
@@ -52,6 +53,7 @@ export function referenceOnlyEntries(library: Library, declared: Standard): Refe
       text: '',
       outline: [],
     }));
+    const entries = [...blanks, ...[...held.values()].map((entry) => ({ ...entry, version }))];
     const heading = { ...common, orgId, name, label: 'References only' };
     return [(write) => storeEdition(write, heading, sortByReference(standard, entries))];
   }

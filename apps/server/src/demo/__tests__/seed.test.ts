@@ -2,9 +2,12 @@ import { AUDIT_STATES, type AuditPackage } from '@audit/contracts';
 import { BUILT_IN_STANDARDS, itemsOf, localDay, requirementText } from '@audit/domain';
 
 import { closeObstacles } from '../../application/auditRecords.ts';
+import { importChecklist } from '../../application/imports/index.ts';
 import { listAudits } from '../../application/operations/lists.ts';
 import type { Server } from '../../application/server.ts';
 import { auditPackage } from '../../application/sync/auditPackage.ts';
+import { file } from '../../importers/__tests__/files.ts';
+import { readChecklist } from '../../importers/index.ts';
 import { testServer } from '../../test-utils/database.ts';
 import { seedDemo } from '../seed.ts';
 
@@ -43,6 +46,17 @@ test("today's hangar audit is untouched, cites paragraphs with text, and shows r
     expect(requirementText(cited, citations[0].paragraph)).not.toBe('');
   }
   expect(earlierFindings).toHaveLength(3);
+});
+
+test('a checklist that cites one more reference leaves the others their titles', async () => {
+  const { server, packageOf } = await demo();
+  const path = file('Question,Reference\nIs the system reviewed?,145.A.200\n');
+  const place = { id: 'more', standard: 'EASA', orgId: 'demo-maintenance' };
+  await importChecklist(server, await readChecklist(path, {}), place);
+  const { regulations } = await packageOf('demo-hangar');
+  expect(regulations.filter(({ title }) => !title).map(({ reference }) => reference)).toEqual([
+    '145.A.200',
+  ]);
 });
 
 test('the trainee sees one audit, which lacks nothing but permission to close', async () => {
