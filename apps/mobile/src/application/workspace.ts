@@ -17,6 +17,7 @@ export type Workspace = Readonly<{
   link: Link;
   engine: SyncEngine;
   device: Device;
+  newChangeId(): string;
 }>;
 
 /** Rows go first: a file with no row only wastes space, while a row with no file is an error. */

@@ -53,7 +53,7 @@ export function commandAudit(
       if (blockers.length > 0) throw new Refusal('close_rules', describeBlockers(blockers));
     }
     await enqueue(db, {
-      id: workspace.device.newId(),
+      id: workspace.newChangeId(),
       entity: 'audit',
       entityId: auditId,
       parentId: auditId,

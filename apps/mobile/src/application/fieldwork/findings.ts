@@ -150,7 +150,7 @@ export function deleteFinding(workspace: Workspace, id: string): Promise<void> {
     const refusal = deleteRefusal(finding);
     if (refusal) throw refusal;
     await enqueue(db, {
-      id: workspace.device.newId(),
+      id: workspace.newChangeId(),
       entity: 'finding',
       entityId: id,
       parentId: finding.auditId,

@@ -26,7 +26,7 @@ export function proposeTaxonomyEntry(
     if (twin) return twin.record;
     const { rev: _rev, ...payload } = node;
     await enqueue(db, {
-      id: workspace.device.newId(),
+      id: workspace.newChangeId(),
       entity: 'taxonomy',
       entityId: node.id,
       parentId: orgId,

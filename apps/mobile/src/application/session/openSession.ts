@@ -29,6 +29,12 @@ export type Session = Readonly<{
 /** A database's last sync may outlive its session, and must end before the next one's begins. */
 const lastEngines = new WeakMap<Store, SyncEngine>();
 
+/** Ids that share a random start compress to a few bytes each, on the way up and in the reply. */
+function countingFrom(start: string): () => string {
+  let count = 0;
+  return () => `${start}.${String((count += 1)).padStart(4, '0')}`;
+}
+
 export async function openSession(
   { device, connect, largestBatch }: AppParts,
   store: Store,
@@ -49,7 +55,8 @@ export async function openSession(
   const context = { store, link, deviceId, clock, network, photos };
   const engine = createSyncEngine(context, largestBatch);
   lastEngines.set(store, engine);
-  const workspace = { userId, deviceId, serverUrl, store, link, engine, device };
+  const newChangeId = countingFrom(device.newId());
+  const workspace = { userId, deviceId, serverUrl, store, link, engine, device, newChangeId };
   // Housekeeping must not keep anyone from their work, on a full disk least of all.
   await Promise.allSettled([store.write(forgetOldChanges), sweepPhotos(workspace)]);
   return {

@@ -49,14 +49,14 @@ export function keepServer(workspace: Workspace, conflict: Waiting): Promise<voi
 export function keepMine(workspace: Workspace, conflict: Waiting, shownRev: number): Promise<void> {
   return settle(workspace, conflict, 'conflict', async (db, changes, last) => {
     await dropChanges(db, changes.slice(0, -1));
-    await requeue(db, last, { id: workspace.device.newId(), baseRev: shownRev });
+    await requeue(db, last, { id: workspace.newChangeId(), baseRev: shownRev });
   });
 }
 
 /** The server remembers its refusal by the change's id, so the retry needs a new one. */
 export function retryRefused(workspace: Workspace, refused: Waiting): Promise<void> {
   return settle(workspace, refused, 'refused', (db, _changes, last) =>
-    requeue(db, last, { id: workspace.device.newId(), baseRev: last.baseRev }),
+    requeue(db, last, { id: workspace.newChangeId(), baseRev: last.baseRev }),
   );
 }
 
