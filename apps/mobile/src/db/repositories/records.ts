@@ -1,5 +1,6 @@
 import type { Entity, RecordOf, Tombstone } from '@audit/contracts';
 
+import type { SqlValue } from '../connection.ts';
 import type { Reader, Writer } from '../store.ts';
 import { topics } from '../topics.ts';
 
@@ -15,20 +16,30 @@ export const KEEP_NEWER = `ON CONFLICT (id, entity) DO UPDATE
     parent_id = iif(excluded.body IS NULL, parent_id, excluded.parent_id)
   WHERE excluded.rev >= rev`;
 
+/** Few calls to the native side, and far fewer values than SQLite takes in one statement. */
+const RECORDS_PER_INSERT = 250;
+
+type Placed = Readonly<{ id: string; rev: number; auditId?: string; orgId?: string | null }>;
+
 export async function putRecords<Kind extends Entity>(
   db: Writer,
   entity: Kind,
   records: readonly (RecordOf<Kind> | Tombstone)[],
 ): Promise<void> {
-  if (records.length === 0) return;
-  await db.run(
-    `INSERT INTO record (entity, id, parent_id, rev, body)
-     SELECT ?, value ->> 'id', coalesce(value ->> 'auditId', value ->> 'orgId', ''),
-       value ->> 'rev', iif(value ->> 'deleted', NULL, value)
-     FROM json_each(?) WHERE true ${KEEP_NEWER}`,
-    [entity, JSON.stringify(records)],
-  );
-  db.touch(topics.all(entity));
+  for (let start = 0; start < records.length; start += RECORDS_PER_INSERT) {
+    const some: readonly Placed[] = records.slice(start, start + RECORDS_PER_INSERT);
+    const values: SqlValue[] = [];
+    for (const record of some) {
+      const body = 'deleted' in record ? null : JSON.stringify(record);
+      values.push(entity, record.id, record.auditId ?? record.orgId ?? '', record.rev, body);
+    }
+    await db.run(
+      `INSERT INTO record (entity, id, parent_id, rev, body)
+       VALUES ${some.map(() => '(?, ?, ?, ?, ?)')} ${KEEP_NEWER}`,
+      values,
+    );
+    db.touch(topics.all(entity));
+  }
 }
 
 export type ServerCopy<Kind extends Entity> = Readonly<{
