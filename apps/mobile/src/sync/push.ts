@@ -1,4 +1,4 @@
-import type { PushReply } from '@audit/contracts';
+import type { PushReply, PushResult } from '@audit/contracts';
 
 import {
   adoptPayloads,
@@ -10,7 +10,7 @@ import {
   sendableChanges,
   stillQueued,
 } from '../db/repositories/outbox.ts';
-import { wireChange, type PendingChange } from '../db/repositories/queue.ts';
+import { dropChanges, wireChange, type PendingChange } from '../db/repositories/queue.ts';
 import { putRecords } from '../db/repositories/records.ts';
 import { getSetting, putSettings } from '../db/repositories/settings.ts';
 import type { Writer } from '../db/store.ts';
@@ -29,6 +29,23 @@ async function takeBatch(db: Writer, size: number): Promise<Batch | null> {
   const sentThroughSeq = Math.max(last.seq, await getSetting(db, 'sentThroughSeq'));
   await putSettings(db, { sentThroughSeq });
   return { changes, waiting: await queuedCount(db), epoch: await getSetting(db, 'epoch') };
+}
+
+/** A conflict is over when a later change of its record was accepted, as a second delete is. */
+async function dropOvertaken(
+  db: Writer,
+  { changes }: Batch,
+  { results }: PushReply,
+): Promise<void> {
+  const having = (status: PushResult['status']): PendingChange[] =>
+    changes.filter((_change, index) => results[index]?.status === status);
+  const conflicts = having('conflict');
+  if (conflicts.length === 0) return;
+  const lastAccepted = new Map(having('accepted').map(({ subject, seq }) => [subject, seq]));
+  await dropChanges(
+    db,
+    conflicts.filter(({ subject, seq }) => seq < (lastAccepted.get(subject) ?? 0)),
+  );
 }
 
 async function applyResults(db: Writer, batch: Batch, reply: PushReply): Promise<void> {
@@ -54,6 +71,7 @@ async function applyResults(db: Writer, batch: Batch, reply: PushReply): Promise
       if (!record && rev !== undefined && change.entity !== 'audit') asSent.push([change.seq, rev]);
     }
   }
+  await dropOvertaken(db, batch, reply);
   await adoptPayloads(db, asSent);
   for (const [entity, records] of copies) await putRecords(db, entity, records);
   await archiveAccepted(db, accepted);

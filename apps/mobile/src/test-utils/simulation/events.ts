@@ -11,12 +11,13 @@ import { downloadAudit } from '../../application/sync/download.ts';
 import { shareRescueFile } from '../../application/sync/rescue.ts';
 import { downloadOf } from '../../db/repositories/downloads.ts';
 import { shownAudit } from '../../db/repositories/shown.ts';
+import { idle } from '../shortcuts.ts';
 import { FIELDWORK } from './fieldwork.ts';
 import type { Handset } from './handset.ts';
 import { diceOf, type Dice, type Step } from './scenario.ts';
 import { checkServer } from './serverChecks.ts';
 import { settleOne } from './settling.ts';
-import { idle, MISHAPS } from './wire.ts';
+import { MISHAPS } from './wire.ts';
 import { PEOPLE, type World } from './world.ts';
 
 const MINUTE = 60_000;

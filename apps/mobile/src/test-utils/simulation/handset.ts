@@ -5,7 +5,8 @@ import { CONNECTION_NEEDED, createGate, type Gate } from '../../application/sess
 import type { Workspace } from '../../application/workspace.ts';
 import { signInAs } from '../auditor.ts';
 import type { FakePhone } from '../fakePhone.ts';
-import { createWire, idle, type Serve } from './wire.ts';
+import { idle } from '../shortcuts.ts';
+import { createWire, type Serve } from './wire.ts';
 
 const EXPECTED_MESSAGES = ['The app was killed.', 'You are signed out.', CONNECTION_NEEDED];
 /** Far more than any sync of this small world needs. */

@@ -6,7 +6,7 @@ import {
 } from '@audit/contracts';
 import assert from 'node:assert';
 
-import { marksIn, type Found, type Holder } from './ledger.ts';
+import type { Found, Holder } from './ledger.ts';
 import type { World } from './world.ts';
 
 export type Logged = Found &
@@ -38,15 +38,19 @@ async function checkNothingDoubled({ standIn, pushes }: World): Promise<void> {
   const answers = await standIn.records('answer');
   const items = new Set(answers.map(({ auditId, itemId }) => `${auditId} ${itemId}`));
   assert.equal(items.size, answers.length, 'Doubled: an item has two answers.');
-  for (const { concurrent, history, comment } of answers) {
-    const marks = marksIn(JSON.stringify([concurrent ?? comment, history]));
+  const rows = await standIn.server.db.selectFrom('record').select(['id', 'writer']).execute();
+  const writers = new Map(rows.map(({ id, writer }) => [id, writer]));
+  for (const { id, comment, concurrent, history = [] } of answers) {
+    // By writer, as a refused answer that is both rescued and retried was sent twice on purpose.
+    const versions = [...(concurrent ?? [{ comment, writer: writers.get(id) }]), ...history];
+    const marks = versions.map((version) => `${version.comment} by ${version.writer}`);
     assert.equal(new Set(marks).size, marks.length, `Doubled: an answer's versions are ${marks}.`);
   }
 
-  const rows = await standIn.server.db.selectFrom('workflow').select('body').execute();
+  const workflows = await standIn.server.db.selectFrom('workflow').select('body').execute();
   const submitted = (await standIn.records('audit')).filter(({ state }) => state === 'submitted');
   assert.deepEqual(
-    rows
+    workflows
       .map(({ body }) => JSON.parse(body) as Workflow)
       .map(({ id, findingId }) => `${findingId} ${id}`)
       .sort(),

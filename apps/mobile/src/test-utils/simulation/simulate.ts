@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 
 import { pendingChanges } from '../../db/repositories/queue.ts';
 import type { Store } from '../../db/store.ts';
+import { idle } from '../shortcuts.ts';
 import { checkEnd } from './endChecks.ts';
 import { takeStep } from './events.ts';
 import type { Handset } from './handset.ts';
@@ -38,6 +39,7 @@ async function calmDown(world: World, dice: Dice): Promise<Map<Holder, Store>> {
   for (const handset of world.handsets) {
     handset.killAfter(Infinity);
     handset.phone.setNetwork({ online: true });
+    await idle();
     await handset.finishCalls();
     await handset.wire.deliverStragglers();
   }
@@ -50,7 +52,9 @@ async function calmDown(world: World, dice: Dice): Promise<Map<Holder, Store>> {
     const { handset, user } = holders[turn % holders.length]!;
     const pushesBefore = world.pushes.length;
     stores.set(`${handset.name}/${user}`, await catchUp(world, handset, user, dice));
-    upToDate = world.pushes.length === pushesBefore ? upToDate + 1 : 1;
+    // On a shared phone the last user's sync may push after this one's has pulled.
+    const afterPushing = handset.users.size === 1 ? 1 : 0;
+    upToDate = world.pushes.length === pushesBefore ? upToDate + 1 : afterPushing;
   }
   return stores;
 }

@@ -1,6 +1,8 @@
 import { LinkFailure, Refusal, type ServerCalls } from '@audit/contracts';
 import type { CallName } from '@audit/server/test-utils';
 
+import { idle } from '../shortcuts.ts';
+
 /** `late` times the caller out, and leaves the request to reach the server some time after. */
 export const MISHAPS = ['lost', 'late', 'login_page', 'unavailable', 'too_large'] as const;
 export type Mishap = (typeof MISHAPS)[number];
@@ -15,9 +17,6 @@ type Packet = {
 };
 
 export type Serve = (name: CallName, args: unknown[]) => Promise<unknown>;
-
-/** Everything that the app does between two calls is a microtask, so one turn lets it finish. */
-export const idle = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
 
 /** One phone's link. A request or a reply moves only when the simulation moves it. */
 export function createWire(serve: Serve, isOnline: () => boolean, note: (line: string) => void) {
