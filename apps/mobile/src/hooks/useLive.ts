@@ -36,7 +36,11 @@ export function useLive<Value, Args extends readonly unknown[]>(
     let stop: (() => void) | undefined;
     function start(): void {
       stop ??= request.store.observe((db) => request.read(db, ...values), {
-        onValue: (value) => setOutcome({ request, value }),
+        onValue(value) {
+          setOutcome({ request, value });
+          // A screen that was opened beneath another gets no blur event.
+          if (navigation?.isFocused() === false) pause();
+        },
         onError: (error) => setOutcome({ request, error }),
       });
     }
