@@ -2,11 +2,12 @@ import { answerId, Refusal, type Answer } from '@audit/contracts';
 import { answerFromPayload } from '@audit/domain';
 
 import { checklistItem, checklistItems, type PlacedItem } from '../../db/repositories/checklist.ts';
+import { enqueueFirsts, type NewChange } from '../../db/repositories/queue.ts';
 import { shownRecord, shownRecords } from '../../db/repositories/shown.ts';
 import type { Writer } from '../../db/store.ts';
 import type { Workspace } from '../workspace.ts';
 import { requireAccess } from './access.ts';
-import { queueRecord, timeOfEdit } from './queueing.ts';
+import { queueRecord, timeOfEdit, upsertOf } from './queueing.ts';
 
 export type AnswerContent = Pick<Answer, 'result' | 'comment' | 'photoIds' | 'photoNotes'>;
 
@@ -21,6 +22,10 @@ export type AnswerEdit = Readonly<{
 
 const BLANK: AnswerContent = { result: null, comment: '', photoIds: [] };
 
+function labelOf({ number }: PlacedItem): string {
+  return `Answer to item ${number}`;
+}
+
 async function queueAnswer(
   workspace: Workspace,
   db: Writer,
@@ -33,8 +38,7 @@ async function queueAnswer(
   const updatedAt = await timeOfEdit(workspace, db, before);
   const payload = { ...content, auditId, itemId: item.id, updatedAt };
   const after = answerFromPayload(payload, workspace.userId, updatedAt);
-  const label = `Answer to item ${item.number}`;
-  await queueRecord(workspace, db, 'answer', { before, after, seenRev, label });
+  await queueRecord(workspace, db, 'answer', { before, after, seenRev, label: labelOf(item) });
 }
 
 /** The answer is on disk when this resolves. It returns what stood before, for an undo. */
@@ -65,12 +69,22 @@ export function markRestNotApplicable(
     const byItem = new Map(answers.map(({ record }) => [record.itemId, record]));
     const items = await checklistItems(db, auditId, sectionId);
     const rest = items.filter((item) => !byItem.get(item.id)?.result);
+    const updatedAt = await timeOfEdit(workspace, db);
+    const firsts: NewChange[] = [];
     for (const item of rest) {
-      await queueAnswer(workspace, db, item, byItem.get(item.id) ?? null, {
-        auditId,
-        change: ({ comment }) => ({ result: 'na', comment: `${comment}\n${reason}`.trim() }),
-      });
+      const before = byItem.get(item.id);
+      const change = {
+        result: 'na',
+        comment: `${before?.comment ?? ''}\n${reason}`.trim(),
+      } as const;
+      if (before) await queueAnswer(workspace, db, item, before, { auditId, change });
+      else {
+        const payload = { ...change, auditId, itemId: item.id, updatedAt };
+        const after = answerFromPayload(payload, workspace.userId, updatedAt);
+        firsts.push(upsertOf(workspace, 'answer', { before: null, after, label: labelOf(item) }));
+      }
     }
+    await enqueueFirsts(db, firsts);
     return rest.length;
   });
 }

@@ -1,7 +1,7 @@
 import { editTime } from '@audit/domain';
 
 import { loosenUnsentPhotos, queuePhotos } from '../../db/repositories/photos.ts';
-import { enqueue } from '../../db/repositories/queue.ts';
+import { enqueue, type NewChange } from '../../db/repositories/queue.ts';
 import { serverNow } from '../../db/repositories/settings.ts';
 import { shownRecords } from '../../db/repositories/shown.ts';
 import type { Writer } from '../../db/store.ts';
@@ -41,17 +41,16 @@ export async function releasePhotos(
   await loosenUnsentPhotos(db, [...unnamed]);
 }
 
-/** Queues a record with the photos that it gained. `seenRev` is the rev the user was looking at. */
-export async function queueRecord(
-  { device }: Workspace,
-  db: Writer,
+type Edit = Readonly<{ before: Edited | null; after: Edited; seenRev?: number; label: string }>;
+
+export function upsertOf(
+  { newChangeId }: Workspace,
   entity: (typeof WITH_PHOTOS)[number],
-  edit: Readonly<{ before: Edited | null; after: Edited; seenRev?: number; label: string }>,
-): Promise<void> {
-  const { before, after, seenRev = before?.rev ?? 0, label } = edit;
+  { before, after, seenRev = before?.rev ?? 0, label }: Edit,
+): NewChange {
   const { rev: _rev, ...payload } = after;
-  await enqueue(db, {
-    id: device.newId(),
+  return {
+    id: newChangeId(),
     entity,
     entityId: after.id,
     parentId: after.auditId,
@@ -61,7 +60,18 @@ export async function queueRecord(
     baseRev: before ? Math.min(seenRev, before.rev) : seenRev,
     createdAt: after.updatedAt,
     label,
-  });
+  };
+}
+
+/** Queues a record with the photos that it gained. `seenRev` is the rev the user was looking at. */
+export async function queueRecord(
+  workspace: Workspace,
+  db: Writer,
+  entity: (typeof WITH_PHOTOS)[number],
+  edit: Edit,
+): Promise<void> {
+  const { before, after, label } = edit;
+  await enqueue(db, upsertOf(workspace, entity, edit));
   const had = before?.photoIds ?? [];
   const gained = after.photoIds.filter((id) => !had.includes(id));
   const lost = had.filter((id) => !after.photoIds.includes(id));

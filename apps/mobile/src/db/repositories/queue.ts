@@ -129,6 +129,19 @@ export async function enqueue(db: Writer, change: NewChange): Promise<void> {
   );
 }
 
+/** Many upserts in one statement. Each must be of a record that has nothing in the queue. */
+export async function enqueueFirsts(db: Writer, changes: readonly NewChange[]): Promise<void> {
+  await db.run(
+    `INSERT INTO pending_change
+       (id, entity, entity_id, parent_id, subject, op, payload, base_rev, created_at, label)
+     SELECT value ->> 'id', value ->> 'entity', value ->> 'entityId', value ->> 'parentId',
+       value ->> 'subject', value ->> 'op', value -> 'payload', value ->> 'baseRev',
+       value ->> 'createdAt', value ->> 'label' FROM json_each(?)`,
+    [JSON.stringify(changes.map((change) => ({ ...change, subject: subjectOf(change) })))],
+  );
+  for (const change of changes) touchChange(db, change);
+}
+
 export async function dropChanges(db: Writer, changes: readonly PendingChange[]): Promise<void> {
   await db.run('DELETE FROM pending_change WHERE seq IN (SELECT value FROM json_each(?))', [
     JSON.stringify(changes.map((change) => change.seq)),

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button.tsx';
 import type { Navigation } from '../routes.ts';
 import { useChecklist, useFeed } from './checklistScope.ts';
 
-type Props = Readonly<{ total: number; onPress(): void; style?: StyleProp<ViewStyle> }>;
+type Props = Readonly<{ total: number; onPress(): Promise<void>; style?: StyleProp<ViewStyle> }>;
 
 /** Once nothing is unanswered, it leads on to what is left before the audit can close. */
 export function NextUnanswered({ total, onPress, style }: Props): ReactElement {

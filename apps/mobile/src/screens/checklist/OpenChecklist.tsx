@@ -3,9 +3,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import type { ChecklistOutline } from '../../application/checklist/outline.ts';
 import { IconButton } from '../../components/Button.tsx';
-import { useChecklist, useItemsAround } from './checklistScope.ts';
+import { useChecklist } from './checklistScope.ts';
 import type { Frame } from './ChecklistPage.tsx';
-import { ItemList } from './list/ItemList.tsx';
+import { ItemList, type Place } from './list/ItemList.tsx';
 import { NarrowingBar } from './NarrowingBar.tsx';
 import { SectionBar } from './SectionBar.tsx';
 import { OneByOne } from './single/OneByOne.tsx';
@@ -22,8 +22,11 @@ type Props = Readonly<{
 export function OpenChecklist({ outline, opensAsList, opensFiltered }: Props): ReactElement | null {
   const { sections, total } = outline;
   const { feed } = useChecklist();
-  // An object, so that going to the same item again scrolls the list back to it.
-  const [place, setPlace] = useState({ position: outline.opensAt });
+  const [place, setPlace] = useState<Place>({
+    position: outline.opensAt,
+    visit: 0,
+    isPointedAt: false,
+  });
   const [asList, setAsList] = useState(opensAsList);
   const narrowing = useNarrowing(total, opensFiltered);
   const section = sections.findLast(({ start }) => start <= place.position);
@@ -31,23 +34,23 @@ export function OpenChecklist({ outline, opensAsList, opensFiltered }: Props): R
   const unnarrowed = useMemo(() => positionsFrom(start, count), [start, count]);
   const { matches } = narrowing;
   const sequence = matches ?? unnarrowed;
-  useItemsAround(place.position, sequence, sequence.indexOf(place.position));
   const { workedAt, lastWorkedAt } = useRememberedPlace(place.position, asList);
   if (!section) return null;
 
-  function goTo(position: number): void {
+  function goTo(position: number, isPointedAt = false): void {
     workedAt(position);
-    setPlace({ position });
+    setPlace(({ visit }) => ({ position, visit: visit + 1, isPointedAt }));
   }
 
-  function goToUnanswered(): void {
+  async function goToUnanswered(): Promise<void> {
+    await feed.caughtUp();
     const marks = feed.tally()?.marks;
-    // A list that was only just opened has not passed its first item yet.
-    const isFresh = asList && lastWorkedAt() === section?.start;
+    // In a list, the item in hand is passed over only once it has been pointed at.
+    const isFresh = asList && !place.isPointedAt;
     const next = marks && nextUnanswered(marks, total, lastWorkedAt() - (isFresh ? 1 : 0));
     if (typeof next !== 'number') return;
     if (!matches?.includes(next)) narrowing.close();
-    goTo(next);
+    goTo(next, true);
   }
 
   function switchView(): void {

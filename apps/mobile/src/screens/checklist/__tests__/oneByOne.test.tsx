@@ -171,7 +171,8 @@ test('answers that differ are both shown, and keeping one settles them for the t
   await openOverview();
   await tap('Compare the answers');
   expect(listed()).toEqual(['1.2']);
-  await tap(/^Item 1\.2/);
+  expect(screen.queryByRole('radio')).toBeNull();
+  await tap(/^Answers differ on item 1\.2/);
   expect(screen.getByText('Label is faded')).toBeVisible();
   expect(screen.getByText(/^Test Member · /)).toBeVisible();
 

@@ -1,11 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SectionHeading } from '../../../application/checklist/outline.ts';
 import { Button } from '../../../components/Button.tsx';
 import { Notice } from '../../../components/Notice.tsx';
-import { LIST_PADDING, ListGap } from '../../../components/Page.tsx';
 import { EmptyState } from '../../../components/States.tsx';
 import { space } from '../../../theme/metrics.ts';
 import { Loaded } from '../../shared/Loaded.tsx';
@@ -16,37 +14,33 @@ import { RestNotApplicable } from '../RestNotApplicable.tsx';
 import { useAnswering } from '../useAnswering.ts';
 import type { Narrowing } from '../useNarrowing.ts';
 import { ItemRow } from './ItemRow.tsx';
+import { Rows } from './Rows.tsx';
+
+/** `visit` counts the moves, so that going to the same item again takes the list back to it. */
+export type Place = Readonly<{ position: number; visit: number; isPointedAt: boolean }>;
 
 type Props = Readonly<{
   frame: Frame;
   section: SectionHeading;
   nextSection: SectionHeading | undefined;
   sequence: readonly number[];
-  place: Readonly<{ position: number }>;
+  place: Place;
   narrowing: Narrowing;
   onGoTo(position: number): void;
   onWorkedAt(position: number): void;
-  onNextUnanswered(): void;
+  onNextUnanswered(): Promise<void>;
 }>;
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 export function ItemList(props: Props): ReactElement {
   const { frame, section, nextSection, sequence, place, narrowing, onWorkedAt } = props;
-  const { matches, filter, query } = narrowing;
+  const { matches, filter } = narrowing;
   const { readOnlyBecause } = useChecklist();
   const { answer, sheets } = useAnswering();
-  const list = useRef<FlashListRef<number>>(null);
-  const index = sequence.indexOf(place.position);
-  const listKey = matches ? `${filter}/${query}` : section.id;
-  const shown = useRef({ listKey, place });
-
-  // A new list opens at its place by itself.
-  useEffect(() => {
-    const moved = shown.current.listKey === listKey && shown.current.place !== place;
-    shown.current = { listKey, place };
-    if (moved && index >= 0) void list.current?.scrollToIndex({ index, animated: true });
-  }, [index, listKey, place]);
+  const index = matches ? 0 : sequence.indexOf(place.position);
+  const listKey = matches
+    ? `${filter}/${matches[0]}/${matches.length}`
+    : `${place.position}/${place.visit}`;
+  const pointedAt = place.isPointedAt ? place.position : null;
 
   const renderItem = useCallback(
     (row: Readonly<{ item: number; index: number }>) => (
@@ -55,11 +49,12 @@ export function ItemList(props: Props): ReactElement {
         index={row.index}
         sequence={sequence}
         filter={filter}
+        isPointedAt={row.item === pointedAt}
         onAnswer={answer}
         onWorkedAt={onWorkedAt}
       />
     ),
-    [answer, filter, onWorkedAt, sequence],
+    [answer, filter, onWorkedAt, pointedAt, sequence],
   );
 
   const lock = readOnlyBecause ? (
@@ -93,19 +88,12 @@ export function ItemList(props: Props): ReactElement {
               action={{ label: 'Show all items', onPress: narrowing.close }}
             />
           ) : (
-            <FlashList
+            <Rows
               key={listKey}
-              ref={list}
-              data={sequence}
-              keyExtractor={String}
+              sequence={sequence}
+              opensAt={index}
               renderItem={renderItem}
-              initialScrollIndex={!matches && index > 0 ? index : undefined}
-              maintainVisibleContentPosition={NO_POSITION_KEEPING}
-              ItemSeparatorComponent={ListGap}
-              ListFooterComponent={matches ? null : sectionEnd}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
-              contentContainerStyle={LIST_PADDING}
+              end={matches ? null : sectionEnd}
             />
           )
         }

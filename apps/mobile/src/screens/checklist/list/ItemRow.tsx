@@ -9,6 +9,7 @@ import { Icon } from '../../../components/Icon.tsx';
 import { Tappable } from '../../../components/Tappable.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { space, TARGET } from '../../../theme/metrics.ts';
+import { usePalette } from '../../../theme/usePalette.tsx';
 import type { Navigation } from '../../routes.ts';
 import { useChecklist, useItem, useItemsAround } from '../checklistScope.ts';
 import { Citations } from '../Citations.tsx';
@@ -21,18 +22,22 @@ type Props = Readonly<{
   index: number;
   sequence: readonly number[];
   filter: ItemFilter | null;
+  /** "Next unanswered" led here. */
+  isPointedAt: boolean;
   onAnswer: Answering['answer'];
   onWorkedAt(position: number): void;
 }>;
 
 export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
-  const { position, index, sequence, filter, onAnswer, onWorkedAt } = props;
+  const { position, index, sequence, filter, isPointedAt, onAnswer, onWorkedAt } = props;
   const navigation = useNavigation<Navigation>();
   const { auditId, readOnlyBecause } = useChecklist();
+  const { ink } = usePalette().tones.accent;
   const view = useItem(position);
   useItemsAround(position, sequence, index);
   if (!view) return <Card style={styles.unread}>{null}</Card>;
   const { item, answer } = view;
+  const comment = answer?.comment.trim() ?? '';
 
   function open(): void {
     onWorkedAt(position);
@@ -40,9 +45,9 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isPointedAt && !answer?.result && { borderColor: ink }]}>
       <Tappable
-        aria-label={`Item ${item.number}: ${item.question}`}
+        aria-label={`Item ${item.number}: ${item.question}${comment && ` ${comment}`}`}
         onPress={open}
         style={styles.head}
       >
@@ -54,9 +59,9 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
             {'  '}
             {item.question}
           </Text>
-          {answer?.comment ? (
+          {comment ? (
             <Text variant="small" tone="quiet" numberOfLines={2}>
-              “{answer.comment.trim()}”
+              “{comment}”
             </Text>
           ) : null}
         </View>
@@ -93,7 +98,7 @@ export const ItemRow = memo(function ItemRow(props: Props): ReactElement {
 const styles = StyleSheet.create({
   // About a row's height, so that the list asks for no more rows than will fit.
   unread: { height: 190 },
-  card: { padding: space.md, gap: 0 },
+  card: { padding: space.md - 2, gap: 0, borderWidth: 2, borderColor: 'transparent' },
   head: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   words: { flex: 1, gap: space.xs },
   number: { lineHeight: 24 },

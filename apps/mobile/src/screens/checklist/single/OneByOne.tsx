@@ -11,7 +11,7 @@ import type { PageScroller } from '../../../components/Page.tsx';
 import { LoadingState } from '../../../components/States.tsx';
 import { useWorkspace } from '../../../hooks/services.ts';
 import { ChecklistPage, type Frame } from '../ChecklistPage.tsx';
-import { useChecklist, useItem } from '../checklistScope.ts';
+import { useChecklist, useItem, useItemsAround } from '../checklistScope.ts';
 import { NextUnanswered } from '../NextUnanswered.tsx';
 import { ResultButtons } from '../ResultButtons.tsx';
 import { useAnswering, type Choice } from '../useAnswering.ts';
@@ -24,7 +24,7 @@ type Props = Readonly<{
   sequence: readonly number[];
   position: number;
   onGoTo(position: number): void;
-  onNextUnanswered(): void;
+  onNextUnanswered(): Promise<void>;
 }>;
 
 /** Long enough to see the answer land, and for a double tap to fall on the same item. */
@@ -37,6 +37,7 @@ export function OneByOne(props: Props): ReactElement {
   const { answer, sheets } = useAnswering();
   const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const view = useItem(position);
+  useItemsAround(position, sequence, sequence.indexOf(position));
   const previous = sequence.findLast((other) => other < position);
   const next = sequence.find((other) => other > position);
   const scroller = useRef<PageScroller>(null);
