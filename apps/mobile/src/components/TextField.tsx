@@ -1,5 +1,5 @@
 import { characterCount } from '@audit/domain';
-import { useState, type ComponentRef, type ReactElement, type Ref } from 'react';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 
 import { space } from '../theme/metrics.ts';
@@ -16,6 +16,8 @@ type Props = FieldWords &
     limit?: number;
     /** With `multiline`, it starts one line tall. */
     compact?: boolean;
+    /** Beside the label, in place of the counter. */
+    aside?: ReactNode;
     ref?: Ref<ComponentRef<typeof TextInput>>;
   }>;
 
@@ -27,6 +29,7 @@ export function TextField({
   error,
   limit = Infinity,
   compact,
+  aside,
   ...input
 }: Props): ReactElement {
   const palette = usePalette();
@@ -38,7 +41,7 @@ export function TextField({
     </Text>
   );
   return (
-    <Field label={label} hint={hint} error={error} aside={counter}>
+    <Field label={label} hint={hint} error={error} aside={aside || counter}>
       <TextInput
         {...input}
         aria-label={label}

@@ -40,17 +40,20 @@ export function FindingDetail({ listed }: Readonly<{ listed: ListedFinding }>): 
       {citations.length > 0 || requirement ? (
         <Field label="Requirement">
           <Card style={citations.length > 0 && styles.cited}>
-            {citations.map(({ regulationId, paragraph, reference }, index) => (
-              <ReferenceLink
-                key={index}
-                reference={reference}
-                onPress={
-                  regulationId === null
-                    ? null
-                    : () => navigation.navigate('Regulation', { regulationId, paragraph, auditId })
-                }
-              />
-            ))}
+            <View style={styles.references}>
+              {citations.map(({ regulationId, paragraph, reference }, index) => (
+                <ReferenceLink
+                  key={index}
+                  reference={reference}
+                  onPress={
+                    regulationId === null
+                      ? null
+                      : () =>
+                          navigation.navigate('Regulation', { regulationId, paragraph, auditId })
+                  }
+                />
+              ))}
+            </View>
             <Passage text={requirement || 'Text not loaded'} />
           </Card>
         </Field>
@@ -79,6 +82,7 @@ export function FindingDetail({ listed }: Readonly<{ listed: ListedFinding }>): 
 const styles = StyleSheet.create({
   head: { gap: space.sm },
   cited: { paddingTop: space.xs, gap: 0 },
+  references: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg },
   fact: { flexDirection: 'row', gap: space.md },
   name: { flex: 2 },
   value: { flex: 3 },

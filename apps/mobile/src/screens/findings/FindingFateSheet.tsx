@@ -1,13 +1,16 @@
 import type { Finding } from '@audit/contracts';
 import { deleteRefusal } from '@audit/domain';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { amendFinding, deleteFinding } from '../../application/fieldwork/findings.ts';
 import type { AnswerMove } from '../../application/findings/followUp.ts';
 import { Button } from '../../components/Button.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { useToast } from '../../components/Toast.tsx';
 import { useWorkspace } from '../../hooks/services.ts';
+import { space } from '../../theme/metrics.ts';
 
 type Props = Readonly<{ move: AnswerMove; finding: Finding; onClose(): void }>;
 
@@ -44,34 +47,42 @@ export function FindingFateSheet({ move, finding, onClose }: Props): ReactElemen
       message={
         deleting
           ? `“${title}” cannot be brought back.`
-          : `Item ${move.item.number} is no longer non-compliant. Its finding is “${title}”.`
+          : `Item ${move.item.number} is no longer non-compliant.\n${number} · ${title}`
       }
       onClose={onClose}
     >
       {deleting ? (
         <Button tone="danger" label="Delete finding" onPress={remove} />
       ) : (
-        <>
+        <View style={styles.rows}>
           {isOnlyItem && move.to === 'observation' && finding.level !== 'observation' && (
-            <Button variant="tonal" tone="info" label="Make it an observation" onPress={lower} />
+            <ListRow
+              icon="eye-outline"
+              title="Make it an observation"
+              trailing={null}
+              onPress={lower}
+            />
           )}
-          <Button
-            variant="tonal"
-            tone="neutral"
-            label={`Take item ${move.item.number} off it`}
+          <ListRow
+            icon="link-variant-off"
+            title={`Take item ${move.item.number} off it`}
+            trailing={null}
             onPress={unlink}
           />
           {isOnlyItem && !deleteRefusal(finding) && (
-            <Button
-              variant="tonal"
+            <ListRow
+              icon="trash-can-outline"
               tone="danger"
-              label="Delete it"
+              title="Delete it"
+              trailing={null}
               onPress={() => setDeleting(true)}
             />
           )}
-        </>
+        </View>
       )}
       <Button variant="outlined" label="Keep it as it is" onPress={onClose} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginHorizontal: -space.lg } });

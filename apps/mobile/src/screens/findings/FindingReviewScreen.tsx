@@ -1,4 +1,3 @@
-import { counted } from '@audit/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -102,7 +101,7 @@ function Review({ view, opensAtId }: Props): ReactElement {
     <Page
       key={id}
       title={`Review ${number}`}
-      subtitle={`${reviewed} of ${counted(findings.length, 'finding')} reviewed`}
+      subtitle={`${reviewed} of ${findings.length} reviewed`}
       onBack={navigation.goBack}
       actions={mayEdit && <IconButton icon="pencil-outline" label="Edit finding" onPress={edit} />}
       toolbar={<ProgressBar label="Findings reviewed" done={reviewed} total={findings.length} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon.tsx';
 import { Tappable, type OnPress } from '../../components/Tappable.tsx';
 import { Text } from '../../components/Text.tsx';
-import { space, TARGET } from '../../theme/metrics.ts';
+import { TARGET } from '../../theme/metrics.ts';
 
 /** `onPress` is null for a reference that was typed, which has no text to open. */
 type Props = Readonly<{ reference: string; onPress: OnPress | null }>;
@@ -14,7 +14,7 @@ export function ReferenceLink({ reference, onPress }: Props): ReactElement {
   const content = (
     <>
       <Icon name="book-open-variant" size={18} tone={tone} />
-      <Text variant="strong" tone={tone} style={styles.reference}>
+      <Text variant="label" tone={tone} style={styles.reference}>
         {reference}
       </Text>
     </>
@@ -31,11 +31,10 @@ export function ReferenceLink({ reference, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   link: {
     minHeight: TARGET,
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 6,
   },
   reference: { flexShrink: 1 },
 });

@@ -33,6 +33,7 @@ export function useFindingFollowUp(auditId: string): FindingFollowUp {
         case 'covered':
           return false;
         case 'raise':
+          toast(null);
           raise();
           break;
         case 'offer':

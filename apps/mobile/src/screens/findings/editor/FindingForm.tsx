@@ -1,7 +1,6 @@
 import { LIMITS } from '@audit/contracts';
 import { describeGaps, findingGaps } from '@audit/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import type { ListedFinding } from '../../../application/findings/auditFindings.ts';
@@ -22,6 +21,7 @@ import { HeadlineFields } from './HeadlineFields.tsx';
 import { LinkToExisting } from './LinkToExisting.tsx';
 import { RequirementField } from './RequirementField.tsx';
 import { useFindingForm, type FormField } from './useFindingForm.ts';
+import { useLeaving } from './useLeaving.tsx';
 
 type Props = Readonly<{
   opened: OpenedFinding;
@@ -33,7 +33,6 @@ type Props = Readonly<{
 
 export function FindingForm(props: Props): ReactElement {
   const { opened, context, lockedBecause, onLeave } = props;
-  const navigation = useNavigation();
   const toast = useToast();
   const form = useFindingForm(opened, context);
   const { value, errors, change, preview, unsaved, failure } = form;
@@ -44,17 +43,10 @@ export function FindingForm(props: Props): ReactElement {
   const [showsMenu, setShowsMenu] = useState(false);
   const scroller = useRef<PageScroller>(null);
   const tops = useRef<Partial<Record<FormField, number>>>({});
-  const finished = useRef(false);
-
-  useEffect(() => {
-    if (!unsaved || failure) return undefined;
-    return navigation.addListener('beforeRemove', () => {
-      if (!finished.current) toast({ message: 'Not saved yet. It waits for you under Findings.' });
-    });
-  }, [failure, navigation, toast, unsaved]);
+  const leaving = useLeaving(form);
 
   function finish(): void {
-    finished.current = true;
+    leaving.allow();
     setLast({ saved });
     onLeave();
   }
@@ -64,7 +56,6 @@ export function FindingForm(props: Props): ReactElement {
   }
 
   async function save(): Promise<void> {
-    if (finished.current) return;
     // Saving what was only looked at would set it against a teammate's newer version.
     if (saved && !unsaved && !errors.proposedDue) return finish();
     const fault = form.check();
@@ -155,6 +146,7 @@ export function FindingForm(props: Props): ReactElement {
       </View>
       <GapNotice gaps={preview.gaps} />
       <HintNotice hints={preview.hints} />
+      {leaving.sheet}
       {showsMenu && (
         <FindingMenu
           access={context.access}

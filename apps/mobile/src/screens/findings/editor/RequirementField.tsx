@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   parts: { gap: space.sm },
   card: { paddingTop: space.xs, gap: 0 },
   bare: { paddingBottom: space.xs },
-  head: { marginRight: -space.md },
+  head: { justifyContent: 'space-between', marginRight: -space.md },
 });

@@ -18,6 +18,8 @@ type Props = Readonly<{
   onMore?: OnPress;
 }>;
 
+const NO_BREAK = '\u00a0';
+
 export function FindingCard({ listed, hasUnsaved, onPress, onMore }: Props): ReactElement {
   const { finding, itemNumbers, gaps } = listed;
   const { number, title, citations, proposedDue, serverWorkflowId } = finding;
@@ -25,8 +27,7 @@ export function FindingCard({ listed, hasUnsaved, onPress, onMore }: Props): Rea
     itemNumbers.length > 0 &&
       `${itemNumbers.length > 1 ? 'Items' : 'Item'} ${itemNumbers.join(', ')}`,
     citations[0] && citations[0].reference + (citations[1] ? ` +${citations.length - 1}` : ''),
-    proposedDue && `Due ${formatDay(proposedDue)}`,
-    serverWorkflowId && `Workflow ${serverWorkflowId}`,
+    proposedDue && `Due ${formatDay(proposedDue)}`.replaceAll(' ', NO_BREAK),
   ].filter(Boolean);
   return (
     <View>
@@ -38,6 +39,11 @@ export function FindingCard({ listed, hasUnsaved, onPress, onMore }: Props): Rea
           {facts.length > 0 && (
             <Text variant="small" tone="quiet">
               {facts.join(' · ')}
+            </Text>
+          )}
+          {serverWorkflowId && (
+            <Text variant="small" tone="quiet">
+              Workflow {serverWorkflowId}
             </Text>
           )}
         </View>
