@@ -1,6 +1,7 @@
 import type { RescueFile } from '@audit/contracts';
 import {
   ALL_GRANTS,
+  changeTeam,
   emailOf,
   grantAccess,
   importRescue,
@@ -93,6 +94,11 @@ const EVENTS = {
   },
   revoke: ({ standIn }, { user }, dice) =>
     revokeAccess(standIn.server, emailOf(user), dice.pick(['mro', 'sea'])),
+  async reassign({ standIn }, handset) {
+    const [audit] = await standIn.records('audit', 'hangar');
+    const action = audit?.teamUserIds.includes(handset.user) ? 'unshare' : 'share';
+    await handset.attempt(changeTeam(standIn.server, 'hangar', action, emailOf(handset.user)));
+  },
   switchUser: (_world, handset, dice) => handset.signIn(dice.pick(PEOPLE)),
   backUp: async (world) => (world.backup = await world.standIn.snapshot()),
   restore,
