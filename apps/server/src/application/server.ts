@@ -17,7 +17,7 @@ export type Server = Readonly<{
 }>;
 
 export function createServer(db: Db, options: Partial<Omit<Server, 'db'>> = {}): Server {
-  return { db, now: Date.now, pageSize: 5000, demo: false, ...options };
+  return { db, now: Date.now, pageSize: 2500, demo: false, ...options };
 }
 
 /** One transaction that holds the locks of the organisations in its scope. */

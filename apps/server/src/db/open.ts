@@ -29,8 +29,9 @@ function postgres(connectionString: string): Dialect {
   // Every bigint here is a time in milliseconds or a count, well within a number.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({ connectionString, types });
-  // The pool replaces an idle connection that drops; unheard, the event would end the process.
+  // A connection that drops, idle or in use, is replaced. Unheard, its event would end the process.
   pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({ pool });
 }
 

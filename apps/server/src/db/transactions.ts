@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import { anyOf, isPostgres } from './dialect.ts';
 import type { Db } from './tables.ts';
+import { createTurns, type Turns } from './turns.ts';
 
 /** A writing transaction. Every record that it writes carries its one stamp. */
 export type Write = Readonly<{ db: Db; stamp: number; now: string }>;
@@ -23,6 +24,19 @@ async function lockedClocks(db: Db, scope: Scope): Promise<{ id: string; clock: 
     .execute();
 }
 
+const turnsByDatabase = new WeakMap<Db, Turns>();
+
+/** Writers wait here, and not on a pooled connection that other organisations could be using. */
+function inTurn<Result>(
+  database: Db,
+  scope: Scope,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const turns = turnsByDatabase.get(database) ?? createTurns();
+  turnsByDatabase.set(database, turns);
+  return turns(String(scope), () => database.transaction().execute(work));
+}
+
 /**
  * Locks the organisations and advances their clocks. Writers to one organisation therefore commit in
  * stamp order, and a reader that has seen a clock has seen every row up to it.
@@ -33,7 +47,7 @@ export function writing<Result>(
   now: () => number,
   work: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  return database.transaction().execute(async (db) => {
+  return inTurn(database, scope, async (db) => {
     const clocks = await lockedClocks(db, scope);
     // Read after the wait for the lock, so that the stamp is not before a pull that went first.
     const nowMs = now();

@@ -92,7 +92,7 @@ export async function createHttpApp(
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 3, chunkSize: 128 * 1024 },
   });
   for (const route of ROUTES) addRoute(app, server, route);
   if (options.webDir) await serveWebApp(app, options.webDir);

@@ -6,8 +6,9 @@ export type PhotoFields = Pick<Answer, 'photoIds' | 'photoNotes'>;
 export function photoFieldsOf(source: Partial<PhotoFields>): PhotoFields {
   if (!source.photoIds?.length) return { photoIds: [] };
   const photoIds = [...new Set(source.photoIds)];
+  const notes = new Map(source.photoNotes?.map((note) => [note.id, note]));
   const photoNotes = photoIds.flatMap((id) => {
-    const note = source.photoNotes?.find((candidate) => candidate.id === id);
+    const note = notes.get(id);
     return note ? [{ id, takenAt: note.takenAt, caption: note.caption }] : [];
   });
   return photoNotes.length > 0 ? { photoIds, photoNotes } : { photoIds };

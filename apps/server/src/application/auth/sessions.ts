@@ -17,6 +17,7 @@ import {
   retirePredecessor,
   type SessionRow,
 } from '../../db/repositories/sessions.ts';
+import { createTurns } from '../../db/turns.ts';
 import { permissionsOf } from '../access.ts';
 import { digest } from '../digest.ts';
 import type { Server } from '../server.ts';
@@ -37,7 +38,7 @@ async function startSession(
   const sessionToken = randomBytes(32).toString('base64url');
   const refreshToken = randomBytes(32).toString('base64url');
   const id = randomUUID();
-  await insertSession(db, {
+  const session = {
     id,
     family: parent?.family ?? id,
     parent_id: parent?.id ?? null,
@@ -46,7 +47,10 @@ async function startSession(
     refresh_hash: digest(refreshToken),
     expires_at: server.now() + SESSION_MS,
     refresh_expires_at: server.now() + REFRESH_MS,
-  });
+  };
+  if (!(await insertSession(db, session, account.password_hash))) {
+    throw new Refusal(parent ? 'refresh_refused' : 'wrong_credentials');
+  }
   const permissions = await permissionsOf(db, account.id);
   const orgIds = permissions.map(({ orgId }) => orgId);
   const roles = [permissions.some(({ canClose }) => canClose) ? 'lead_auditor' : 'auditor'];
@@ -89,27 +93,20 @@ async function attemptSignIn(
   return startSession(server, account);
 }
 
-const lastAttempts = new Map<string, Promise<unknown>>();
+const inTurn = createTurns();
 
 /**
  * An attempt is counted before its password is checked, so that parallel guesses cannot pass the
  * limit. They take turns, or right passwords that arrive together would count as failures.
  */
-export async function signIn(
+export function signIn(
   server: Server,
   request: SignInRequest,
   address: string,
 ): Promise<SessionReply> {
   const email = normalEmail(request.email);
   const key = digest(email, address);
-  const attempt = (): Promise<SessionReply> => attemptSignIn(server, { ...request, email }, key);
-  const turn = lastAttempts.get(key)?.then(attempt, attempt) ?? attempt();
-  lastAttempts.set(key, turn);
-  try {
-    return await turn;
-  } finally {
-    if (lastAttempts.get(key) === turn) lastAttempts.delete(key);
-  }
+  return inTurn(key, () => attemptSignIn(server, { ...request, email }, key));
 }
 
 /** The token keeps working until its successor has been used, so a lost reply signs nobody out. */
@@ -120,7 +117,7 @@ export async function refresh(server: Server, refreshToken: string): Promise<Ses
     throw new Refusal('refresh_refused');
   }
   await retirePredecessor(server.db, session);
-  return startSession(server, account, session);
+  return startSession(server, { ...account, password_hash: session.password_hash }, session);
 }
 
 export async function authenticate(server: Server, token: string): Promise<Caller> {

@@ -2,20 +2,38 @@ import type { Db, Tables } from '../tables.ts';
 
 export type SessionRow = Tables['session'];
 
-export async function insertSession(db: Db, session: SessionRow): Promise<void> {
-  await db.insertInto('session').values(session).execute();
+/** False if the password changed since it was read: that change ends this session too. */
+export function insertSession(
+  database: Db,
+  session: SessionRow,
+  passwordHash: string,
+): Promise<boolean> {
+  return database.transaction().execute(async (db) => {
+    // Locks the account, so that a new password comes wholly before this or wholly after.
+    const { numUpdatedRows } = await db
+      .updateTable('account')
+      .set({ password_hash: passwordHash })
+      .where('id', '=', session.user_id)
+      .where('password_hash', '=', passwordHash)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) return false;
+    await db.insertInto('session').values(session).execute();
+    return true;
+  });
 }
 
 export function findSession(
   db: Db,
   by: 'token_hash' | 'refresh_hash',
   hash: string,
-): Promise<(SessionRow & Pick<Tables['account'], 'demo' | 'last_synced_at'>) | undefined> {
+): Promise<
+  (SessionRow & Pick<Tables['account'], 'demo' | 'last_synced_at' | 'password_hash'>) | undefined
+> {
   return db
     .selectFrom('session')
     .innerJoin('account', 'account.id', 'session.user_id')
     .selectAll('session')
-    .select(['demo', 'last_synced_at'])
+    .select(['demo', 'last_synced_at', 'password_hash'])
     .where(by, '=', hash)
     .executeTakeFirst();
 }

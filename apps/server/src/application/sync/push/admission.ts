@@ -1,7 +1,7 @@
 import { Refusal, type Audit, type Change, type LateEntry } from '@audit/contracts';
 import { isOnTeam, permissionRefusal, type AuditAction } from '@audit/domain';
 
-import { putRecords, type Stored } from '../../../db/repositories/records.ts';
+import { SERVER_WRITER, type Stored } from '../../../db/repositories/records.ts';
 import { isOrWasOnTeam } from '../../access.ts';
 import { teamOf } from '../../auditRecords.ts';
 import { digest } from '../../digest.ts';
@@ -12,7 +12,8 @@ export async function reachableAudit(batch: Batch, auditId: string): Promise<Aud
   const { userId, write } = batch;
   const audit = (await batch.get('audit', auditId))?.record;
   if (!audit || !batch.actorIn(audit.orgId).grants) throw new Refusal('no_access');
-  if (await isOrWasOnTeam(write.db, audit, userId)) return audit;
+  const ask = (): Promise<boolean> => isOrWasOnTeam(write.db, audit, userId);
+  if (await batch.once(`team/${auditId}`, ask)) return audit;
   throw new Refusal('no_access');
 }
 
@@ -35,7 +36,7 @@ export async function admit(
   record: LateEntry['record'],
 ): Promise<void> {
   const { userId } = batch;
-  const asTeammate = { ...audit, teamUserIds: [userId] };
+  const asTeammate = { leadUserId: audit.leadUserId, teamUserIds: [userId] };
   const refusal = permissionRefusal(action, asTeammate, batch.actorIn(audit.orgId));
   if (refusal) throw refusal;
   const onTeam = isOnTeam(audit, userId);
@@ -56,7 +57,7 @@ export async function admit(
   const audience = { ...teamOf(audit), readerId: audit.leadUserId };
   // Written as the server, so that a lead who is late on a second device still pulls it there.
   if (!(await batch.get('lateEntry', id)))
-    await putRecords(batch.write, 'lateEntry', [entry], () => audience);
+    batch.put('lateEntry', id, entry, audience, SERVER_WRITER);
   throw onTeam
     ? new Refusal(
         'audit_submitted',

@@ -25,8 +25,11 @@ export type Batch = Readonly<{
     id: string,
     record: RecordOf<Kind> | null,
     audience: Audience,
+    writer?: string,
   ): Stored<Kind>;
   putAudit(audit: Audit): Promise<Audit>;
+  /** Reads something once for the whole push. */
+  once<Value>(key: string, read: () => Promise<Value>): Promise<Value>;
   itemIdsOf(audit: Audit): Promise<ReadonlySet<string>>;
   /** Makes the changes so far visible to queries. */
   flush(): Promise<void>;
@@ -45,7 +48,7 @@ export function createBatch(
 ): Batch {
   const known = new Map<string, Stored | null>();
   const unwritten = new Map<string, Stored>();
-  const itemIds = new Map<string, ReadonlySet<string>>();
+  const readings = new Map<string, Promise<unknown>>();
   const keyOf = (entity: Entity, id: string): string => `${entity}/${id}`;
 
   async function preload(entity: Entity, ids: readonly string[]): Promise<void> {
@@ -55,7 +58,13 @@ export function createBatch(
       known.set(keyOf(entity, stored.id), stored);
   }
 
+  function once<Value>(key: string, read: () => Promise<Value>): Promise<Value> {
+    if (!readings.has(key)) readings.set(key, read());
+    return readings.get(key) as Promise<Value>;
+  }
+
   return {
+    once,
     write,
     userId,
     writer,
@@ -69,13 +78,10 @@ export function createBatch(
       if (!known.has(key)) await preload(entity, [id]);
       return known.get(key) as Stored<Kind> | null;
     },
-    put(entity, id, record, audience) {
+    put(entity, id, record, { orgId, auditId, readerId }, by = writer) {
       const key = keyOf(entity, id);
-      const stored = nextVersion(
-        known.get(key) ?? null,
-        { ...audience, entity, id, record },
-        writer,
-      );
+      const next = { entity, id, orgId, auditId, readerId, record };
+      const stored = nextVersion(known.get(key) ?? null, next, by);
       known.set(key, stored);
       unwritten.set(key, stored);
       return stored;
@@ -84,12 +90,8 @@ export function createBatch(
       known.delete(keyOf('audit', audit.id));
       return storeAudit(write, audit);
     },
-    async itemIdsOf({ id, checklistId, checklistVersion }) {
-      const ids =
-        itemIds.get(id) ?? (await checklistItemIds(write.db, checklistId, checklistVersion));
-      itemIds.set(id, ids);
-      return ids;
-    },
+    itemIdsOf: ({ id, checklistId, checklistVersion }) =>
+      once(`items/${id}`, () => checklistItemIds(write.db, checklistId, checklistVersion)),
     async flush() {
       await writeStored(write, [...unwritten.values()]);
       unwritten.clear();

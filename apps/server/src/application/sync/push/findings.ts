@@ -53,7 +53,9 @@ async function withCitations(batch: Batch, audit: Audit, finding: Finding): Prom
   let { citations } = finding;
   for (const id of ids) {
     if (id === null) continue;
-    const regulation = await visibleRegulation(batch.write.db, id, audit.orgId);
+    const regulation = await batch.once(`regulation/${audit.orgId}/${id}`, () =>
+      visibleRegulation(batch.write.db, id, audit.orgId),
+    );
     if (!regulation)
       throw new Refusal(
         'invalid',
@@ -67,11 +69,18 @@ async function withCitations(batch: Batch, audit: Audit, finding: Finding): Prom
 /** Devices number their own findings. One that comes with no number gets one with no letter. */
 async function withNumber(batch: Batch, finding: Finding): Promise<Finding> {
   if (finding.number) return finding;
-  await batch.flush();
-  const counts = (await recordsWhere(batch.write.db, 'finding', { auditId: finding.auditId }))
-    .map(({ number }) => splitFindingNumber(number))
-    .flatMap(({ letter, count }) => (letter ? [] : [count]));
-  return { ...finding, number: String(Math.max(0, ...counts) + 1) };
+  const { auditId } = finding;
+  const taken = await batch.once(`numbers/${auditId}`, async () => {
+    await batch.flush();
+    const numbers = (await recordsWhere(batch.write.db, 'finding', { auditId })).map(
+      ({ number }) => number,
+    );
+    return new Set(numbers.filter((number) => !splitFindingNumber(number).letter));
+  });
+  let count = taken.size + 1;
+  while (taken.has(String(count))) count += 1;
+  taken.add(String(count));
+  return { ...finding, number: String(count) };
 }
 
 export async function applyFinding(batch: Batch, change: Change): Promise<Applied> {

@@ -30,7 +30,16 @@ const UPSERTS: Record<Change['entity'], Apply> = {
   audit: applyCommand,
 };
 
-type Outcome = Readonly<{ result: PushResult; stored: Stored | null }>;
+type Outcome = Readonly<{ result: PushResult; stored: Stored | null; payload: string | null }>;
+
+/** JSON can be parsed to a depth from which it cannot be written again. */
+function payloadText({ payload }: Change): string {
+  try {
+    return JSON.stringify(payload ?? null);
+  } catch {
+    throw new Refusal('invalid', 'payload is nested too deeply.');
+  }
+}
 
 /** A change checks everything before it writes, so a refusal leaves nothing of it behind. */
 async function outcomeOf(batch: Batch, change: Change): Promise<Outcome> {
@@ -38,6 +47,7 @@ async function outcomeOf(batch: Batch, change: Change): Promise<Outcome> {
   try {
     if (op === 'delete' && entity !== 'finding')
       throw new Refusal('invalid', 'Only a finding can be deleted.');
+    const payload = payloadText(change);
     const { stored, differs, conflict } = await (
       op === 'delete' ? applyFindingDelete : UPSERTS[entity]
     )(batch, change);
@@ -46,7 +56,7 @@ async function outcomeOf(batch: Batch, change: Change): Promise<Outcome> {
       : { id, status: 'accepted', code: 200 };
     if (stored) result.rev = stored.rev;
     if (stored && differs) result.record = copyOf(stored) as PushResult['record'];
-    return { result, stored };
+    return { result, stored, payload: stored && op === 'upsert' ? payload : null };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { code, message, status } = error;
@@ -56,7 +66,7 @@ async function outcomeOf(batch: Batch, change: Change): Promise<Outcome> {
       code: status === 403 ? 403 : 422,
       error: { code, message },
     };
-    return { result, stored: null };
+    return { result, stored: null, payload: null };
   }
 }
 
@@ -84,7 +94,7 @@ function auditNamedBy({ entity, entityId, op, payload }: Change): unknown {
 function logRow(
   batch: Batch,
   change: Change,
-  { result, stored }: Outcome,
+  { result, stored, payload }: Outcome,
   position: number,
 ): ChangeLogRow {
   return {
@@ -98,7 +108,7 @@ function logRow(
     entity: change.entity,
     entity_id: change.entityId,
     op: change.op,
-    payload: stored && change.op === 'upsert' ? JSON.stringify(change.payload) : null,
+    payload,
     outcome: JSON.stringify(result),
   };
 }
