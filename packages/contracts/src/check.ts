@@ -6,7 +6,7 @@ import { Refusal, type RefusalCode } from './errors.ts';
 const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])/;
 /** The year keeps its four digits in any zone. */
 const TIME =
-  /^[1-8].{9}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+  /^(?!0|9999.*[^Z]$).{10}T([01]\d|2[0-3]):[0-5]\d:[0-5]\d(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
 
 function startsWithDay(text: string): boolean {
   if (!DAY.test(text)) return false;
@@ -33,12 +33,20 @@ function validatorOf(schema: TSchema): ValidateFunction {
   return validate;
 }
 
+const FORMAT_WORDS: Readonly<Record<string, string>> = {
+  date: 'a day of the calendar, such as 2027-01-31',
+  'date-time': 'a time with its zone, such as 2027-01-31T14:05:00.000Z',
+};
+
 function describe(error: ErrorObject, subject: string): string {
   const field = subject + error.instancePath.replaceAll('/', '.');
   if (error.keyword === 'required') return `${field}.${error.params.missingProperty} is missing.`;
   if (error.keyword === 'enum') {
     return `${field} must be one of: ${error.params.allowedValues.join(', ')}.`;
   }
+  if (error.keyword === 'additionalProperties')
+    return `${field}.${error.params.additionalProperty} is not a known field.`;
+  if (error.keyword === 'format') return `${field} must be ${FORMAT_WORDS[error.params.format]}.`;
   return `${field} ${error.message}.`;
 }
 
