@@ -102,7 +102,7 @@ async function fromJson(source: Source, options: ReadOptions): Promise<Read> {
     text += piece;
   let parsed: { standards?: unknown };
   try {
-    parsed = JSON.parse(text);
+    parsed = JSON.parse(text, (_, value) => (typeof value === 'string' ? oneLine(value) : value));
   } catch (error) {
     throw unreadable(`${source.name} is not valid JSON: ${(error as Error).message}`);
   }

@@ -22,7 +22,10 @@ function documentNamed({ editions }: Library, standard: Standard, typed: string)
       standardId === standard.id && !isReferenceOnlyDocument(documentId),
   );
   const exact = own.filter(({ name }) => nameKey(name) === nameKey(typed));
-  const partial = own.filter(({ name }) => ` ${nameKey(name)} `.includes(` ${nameKey(typed)} `));
+  const holding = (phrases: readonly string[]): Edition[] =>
+    own.filter(({ name }) => phrases.every((one) => ` ${nameKey(name)} `.includes(` ${one} `)));
+  const inARow = holding([nameKey(typed)]);
+  const partial = inARow.length > 0 ? inARow : holding(nameKey(typed).split(' '));
   const found =
     exact.find(({ orgId }) => orgId) ?? exact[0] ?? (partial.length === 1 ? partial[0] : undefined);
   if (found) return found;

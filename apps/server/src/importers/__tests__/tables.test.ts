@@ -226,3 +226,13 @@ testOnPublished('a flag rule in CSV has its 46 sections', async () => {
     regulations.flatMap(({ title, text }) => `${title} ${text}`.match(/ISM Code/g) ?? []),
   ).toHaveLength(12);
 });
+
+test('a JSON file of standards has its texts tidied like cells, and a stray key named', async () => {
+  const read = (value: object) => readStandards(file(JSON.stringify([value]), 'standards.json'));
+  expect((await read({ code: ' Port ', title: 'Port\u00a0rules\n' })).entries).toMatchObject([
+    { changes: { code: 'Port', title: 'Port rules' } },
+  ]);
+  expect((await read({ code: 'Port', titel: 'Rules' })).problems).toMatchObject([
+    { message: 'standard.titel is not a known field.' },
+  ]);
+});

@@ -211,3 +211,11 @@ testOnPublished('the repair station checklist cites 24 real paragraphs', async (
   expect((await storedItems()).every(({ citations }) => citations[0].paragraph)).toBe(true);
   expect((await citedTexts())[7]).toContain('calibrated to a standard acceptable to the FAA');
 });
+
+test('a document to generate from is found by some words of its name', async () => {
+  await loadRegulations(ownSample('ecfr.xml'));
+  const generated = (document: string) =>
+    generateChecklist(server, { id: 'made', standard: 'FAA', document });
+  expect(await generated('99 CFR 900')).toMatchObject({ version: 1 });
+  await expect(generated('99 CFR 90')).rejects.toThrow('has no document');
+});
