@@ -78,7 +78,7 @@ export async function itemStandards(
   db.watch(topics.downloads);
   const [row] = await db.all<{ items: string }>(
     `SELECT json_group_array(json_object('id', id, 'position', position, 'standardIds',
-       (SELECT json_group_array(value ->> 'standardId') FROM json_each(body, '$.citations')))) AS items
+       json((SELECT json_group_array(value ->> 'standardId') FROM json_each(body, '$.citations'))))) AS items
      FROM checklist_item WHERE audit_id = ?`,
     [auditId],
   );
