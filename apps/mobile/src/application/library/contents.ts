@@ -6,12 +6,24 @@ import { holdingsOf, type LibraryScope } from './holdings.ts';
 
 export type { RegulationHeading };
 
+export type ContentsEntry = RegulationHeading & Readonly<{ companionCount: number }>;
+
 export type DocumentContents = Readonly<{
   edition: Edition;
   standard: Standard | undefined;
   /** In the document's own order. */
-  headings: readonly RegulationHeading[];
+  entries: readonly ContentsEntry[];
 }>;
+
+/** Acceptable means and guidance outnumber the rules, so they are counted under their rule. */
+function entriesOf(headings: readonly RegulationHeading[]): ContentsEntry[] {
+  const counts = new Map(headings.filter(({ ruleId }) => !ruleId).map(({ id }) => [id, 0]));
+  const listed = headings.filter(({ ruleId }) => !ruleId || !counts.has(ruleId));
+  for (const { ruleId } of headings) {
+    if (ruleId) counts.set(ruleId, (counts.get(ruleId) ?? 0) + 1);
+  }
+  return listed.map((heading) => ({ ...heading, companionCount: counts.get(heading.id) ?? 0 }));
+}
 
 /** Null if the document is not on the device. */
 export async function documentContents(
@@ -25,6 +37,6 @@ export async function documentContents(
   return {
     edition,
     standard: standards.find(({ id }) => id === edition.standardId),
-    headings: await headingsOf(db, editionKey(edition)),
+    entries: entriesOf(await headingsOf(db, editionKey(edition))),
   };
 }

@@ -1,5 +1,6 @@
 import type { Citation } from '@audit/contracts';
 import { useState, type ReactElement } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { citedText } from '../../application/library/citedText.ts';
 import { FullScreen } from '../../components/FullScreen.tsx';
@@ -30,13 +31,20 @@ export function CitationPicker({ visible, ...props }: Props): ReactElement | nul
   return visible ? <OpenPicker {...props} /> : null;
 }
 
+function layer(isCovered: boolean): ViewProps {
+  return { 'aria-hidden': isCovered, style: isCovered ? styles.covered : styles.top };
+}
+
 function OpenPicker({ auditId, opensAt, onPick, onClose }: Omit<Props, 'visible'>): ReactElement {
   const { store } = useWorkspace();
   const [query, setQuery] = useState('');
   const [trail, setTrail] = useState<readonly Stop[]>(opensAt ? [opensAt] : []);
-  const stop = trail.at(-1);
   const scope = { auditId };
-  const open = (next: Stop): void => setTrail([...trail, next]);
+  function open(next: Stop): void {
+    Keyboard.dismiss();
+    setTrail([...trail, next]);
+  }
+
   const openContents = (documentId: string): void => open({ documentId });
   const back = (): void =>
     trail.length > (opensAt ? 1 : 0) ? setTrail(trail.slice(0, -1)) : onClose();
@@ -47,9 +55,26 @@ function OpenPicker({ auditId, opensAt, onPick, onClose }: Omit<Props, 'visible'
     onClose();
   }
 
+  function pageOf(stop: Stop): ReactElement {
+    return 'documentId' in stop ? (
+      <Contents scope={scope} documentId={stop.documentId} onOpen={open} onBack={back} />
+    ) : (
+      <RegulationViewer
+        scope={scope}
+        place={stop}
+        onOpen={open}
+        onTurn={(place) => setTrail([...trail.slice(0, -1), place])}
+        onContents={openContents}
+        onCite={cite}
+        onBack={back}
+      />
+    );
+  }
+
+  // Covered pages stay mounted, so that Back returns to where the user had scrolled.
   return (
     <FullScreen visible label={TITLE} onClose={back}>
-      {!stop ? (
+      <View {...layer(trail.length > 0)}>
         <LibraryHome
           title={TITLE}
           scope={scope}
@@ -60,19 +85,21 @@ function OpenPicker({ auditId, opensAt, onPick, onClose }: Omit<Props, 'visible'
           onCite={cite}
           onClose={onClose}
         />
-      ) : 'documentId' in stop ? (
-        <Contents scope={scope} documentId={stop.documentId} onOpen={open} onBack={back} />
-      ) : (
-        <RegulationViewer
-          scope={scope}
-          place={stop}
-          onOpen={open}
-          onTurn={(place) => setTrail([...trail.slice(0, -1), place])}
-          onContents={openContents}
-          onCite={cite}
-          onBack={back}
-        />
-      )}
+      </View>
+      {trail.map((stop, at) => (
+        <View key={at} {...layer(at < trail.length - 1)}>
+          {pageOf(stop)}
+        </View>
+      ))}
     </FullScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  top: { flex: 1 },
+  // iOS would drop an undisplayed view, and a browser would still tab into a transparent one.
+  covered:
+    Platform.OS === 'web'
+      ? { display: 'none' }
+      : { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+});

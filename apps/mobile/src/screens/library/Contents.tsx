@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   documentContents,
+  type ContentsEntry,
   type DocumentContents,
-  type RegulationHeading,
 } from '../../application/library/contents.ts';
 import type { LibraryScope } from '../../application/library/holdings.ts';
 import { Page } from '../../components/Page.tsx';
@@ -27,23 +26,23 @@ type Props = Readonly<{
 }>;
 
 /** The name of each subpart stands before its first regulation. */
-function withGroups(headings: readonly RegulationHeading[]): (RegulationHeading | string)[] {
-  return headings.flatMap((heading, at) =>
-    heading.group && heading.group !== headings[at - 1]?.group ? [heading.group, heading] : heading,
+function withGroups(entries: readonly ContentsEntry[]): (ContentsEntry | string)[] {
+  return entries.flatMap((entry, at) =>
+    entry.group && entry.group !== entries[at - 1]?.group ? [entry.group, entry] : entry,
   );
 }
 
 function HeadingList({
-  contents: { edition, headings },
+  contents: { edition, entries },
   onOpen,
 }: Readonly<{ contents: DocumentContents }> & Pick<Props, 'onOpen'>): ReactElement {
   const { card } = usePalette();
-  const rows = useMemo(() => withGroups(headings), [headings]);
+  const rows = useMemo(() => withGroups(entries), [entries]);
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={(row, at) => (typeof row === 'string' ? String(at) : row.id)}
-      getItemType={(row) => typeof row}
+      initialNumToRender={20}
       ListHeaderComponent={
         <View style={styles.about}>
           <Text variant="heading">{edition.name}</Text>
@@ -63,7 +62,7 @@ function HeadingList({
             {item}
           </Text>
         ) : (
-          <HeadingRow heading={item} onOpen={onOpen} />
+          <HeadingRow heading={item} companionCount={item.companionCount} onOpen={onOpen} />
         )
       }
     />

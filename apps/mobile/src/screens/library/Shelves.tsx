@@ -38,8 +38,6 @@ export function Shelves({ shelves, onContents }: Props): ReactElement {
             {editions.map((edition) => (
               <ListRow
                 key={edition.documentId}
-                icon="book-open-variant-outline"
-                tone="accent"
                 title={edition.name}
                 detail={editionLine(edition)}
                 onPress={() => onContents(edition.documentId)}

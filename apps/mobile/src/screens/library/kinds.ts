@@ -17,5 +17,5 @@ export const NO_TEXT: Look = {
 };
 
 export function editionLine({ label, regulationCount }: Edition): string {
-  return `Edition: ${label}\n${counted(regulationCount, 'entry', 'entries')}`;
+  return `Edition: ${label} · ${counted(regulationCount, 'entry', 'entries')}`;
 }

@@ -3,11 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { clearDownload } from '../../../application/sync/download.ts';
 import { renderApp, settle, tap, type } from '../../../test-utils/renderApp.tsx';
-import { regulationOf, yardStandIn } from '../../../test-utils/yardRules.ts';
+import { regulationOf, yardRules, yardStandIn } from '../../../test-utils/yardRules.ts';
 
 async function openLibrary(download = ['hangar', 'vessel', 'yard'], regulations?: Regulation[]) {
   const app = await renderApp({ standIn: await yardStandIn(regulations), download, offline: true });
   await tap('Library');
+  // The tab bar ends its transition on a timer.
+  await settle();
   return app;
 }
 
@@ -32,8 +34,10 @@ describe('the Library', () => {
     await openLibrary();
     expect(screen.getByRole('heading', { name: /YARD.*Rules for yards/ })).toBeOnTheScreen();
     expect(screen.getAllByText('Test manual')).toHaveLength(2);
-    await tap(/Yard rules.*Issue 1\s5 entries/);
+    await tap(/Yard rules.*Issue 1 · 5 entries/);
     expect(title('Subpart B')).toBeOnTheScreen();
+    expect(screen.getByText('Means and guidance: 2')).toBeOnTheScreen();
+    expect(screen.queryByText('Means 1')).toBeNull();
     await tap(/^YARD 2.10/);
     expect(screen.getByText(/approves each repair/)).toBeOnTheScreen();
     expect(screen.getByText(/Edition: Issue 1/)).toBeOnTheScreen();
@@ -118,6 +122,23 @@ describe('the viewer', () => {
     expect(screen.getByText('Salt wears wire.')).toBeOnTheScreen();
     await tap('Rule YARD 2.5', 'link');
     expect(screen.getByText('Each sling carries its safe load.')).toBeOnTheScreen();
+  });
+
+  test('lists the guidance on the cited paragraph before the rest', async () => {
+    const [rule] = yardRules();
+    const guidance = ['(a)', '(b)(1)', '(c)'].map((about) =>
+      regulationOf(`GM1 YARD 2.5${about}`, '', [['Advice.']], {
+        kind: 'guidance',
+        ruleId: rule!.id,
+      }),
+    );
+    await openRule('YARD 2.5(b)', [rule!, ...guidance]);
+    const chips = screen.getAllByRole('link', { name: /^GM1/ });
+    expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual([
+      'GM1 YARD 2.5(b)(1)',
+      'GM1 YARD 2.5(a)',
+      'GM1 YARD 2.5(c)',
+    ]);
   });
 
   test('follows a reference in the text to its paragraph, and comes back', async () => {

@@ -1,8 +1,7 @@
 import type { Citation, Regulation } from '@audit/contracts';
 import { counted } from '@audit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Holdings } from '../../../application/library/holdings.ts';
 import { Button } from '../../../components/Button.tsx';
@@ -48,10 +47,12 @@ export function Results({ holdings, query, onOpen, onCite }: Props): ReactElemen
   // Outside the picker, a reference that is absent only explains why nothing exact was found.
   const absent = onCite || hits.every(({ by }) => by === 'nearest') ? results.absent : [];
   return (
-    <FlashList
+    <FlatList
       // A new query starts again from the top.
       key={query}
       data={hits}
+      initialNumToRender={6}
+      windowSize={5}
       keyExtractor={({ regulation }, at) => `${at} ${regulation.id}`}
       renderItem={({ item }) => (
         <HitCard
@@ -76,7 +77,7 @@ export function Results({ holdings, query, onOpen, onCite }: Props): ReactElemen
         </View>
       }
       ListEmptyComponent={
-        onCite && absent.length > 0 ? null : (
+        onCite && absent.length > 0 ? undefined : (
           <EmptyState
             icon="text-search"
             title="Nothing found"

@@ -4,11 +4,16 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { space } from '../../../theme/metrics.ts';
 import { usePalette } from '../../../theme/usePalette.tsx';
 import { Prose } from './Prose.tsx';
-import type { Reading } from './reading.ts';
+import type { Anchor, Reading } from './reading.ts';
 import { Table } from './Table.tsx';
 import type { TextBlock } from './textBlocks.ts';
 
-type Props = Readonly<{ block: TextBlock; paragraph: string | undefined; reading: Reading }>;
+type Props = Readonly<{
+  block: TextBlock;
+  paragraph: string | undefined;
+  reading: Reading;
+  anchor: Anchor;
+}>;
 
 const INDENT = 18;
 /** Any deeper, and a small phone would have no room left for the words. */
@@ -16,7 +21,7 @@ const DEEPEST = 5;
 const EDGE = 4;
 
 /** One block at its depth, tinted and ruled in the margin if it is part of the cited paragraph. */
-export function Block({ block, paragraph, reading }: Props): ReactElement {
+export function Block({ block, paragraph, reading, anchor }: Props): ReactElement {
   const { ink, tint } = usePalette().tones.accent;
   const { highlighted, onChoose } = reading;
   const isCited = !!highlighted && highlighted.start <= block.line && block.line < highlighted.end;
@@ -33,17 +38,21 @@ export function Block({ block, paragraph, reading }: Props): ReactElement {
   if (block.kind === 'table') {
     return (
       <View {...frame}>
-        <Table block={block} reading={reading} />
+        <Table anchor={anchor} block={block} reading={reading} />
       </View>
     );
   }
-  const prose = <Prose block={block} paragraph={paragraph} reading={reading} />;
-  return onChoose ? (
-    <Pressable {...frame} accessible={false} tabIndex={-1} onPress={() => onChoose(block.line)}>
-      {prose}
+  return (
+    <Pressable
+      {...frame}
+      accessible={false}
+      tabIndex={-1}
+      onPress={onChoose && (() => onChoose(block.line))}
+    >
+      <View ref={block.body === anchor.piece ? anchor.ref : null} collapsable={false}>
+        <Prose block={block} paragraph={paragraph} reading={reading} />
+      </View>
     </Pressable>
-  ) : (
-    <View {...frame}>{prose}</View>
   );
 }
 

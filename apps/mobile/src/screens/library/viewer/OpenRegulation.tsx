@@ -110,7 +110,7 @@ export function OpenRegulation({ view, place, onBack, onCite, ...ways }: Props):
             onSubmit={() => find.step(1)}
           />
         ) : (
-          hasFamily && <FamilyChips view={view} onOpen={ways.onOpen} />
+          hasFamily && <FamilyChips view={view} paragraph={paragraph} onOpen={ways.onOpen} />
         )
       }
       footer={

@@ -16,7 +16,7 @@ import { usePalette } from '../../../theme/usePalette.tsx';
 import { Block } from './Block.tsx';
 import type { Reading } from './reading.ts';
 import { stretchAround, withEarlier, withLater } from './stretch.ts';
-import { firstEndingAfter, textBlocks, type TextBlock } from './textBlocks.ts';
+import { firstEndingAfter, pieceAt, textBlocks, type TextBlock } from './textBlocks.ts';
 
 /** An offset in the text to bring into view. A new object asks again. */
 export type Target = Readonly<{ start: number }>;
@@ -60,17 +60,19 @@ export function RegulationText(props: Props): ReactElement {
   const view = useRef({ top: 0, height: 0 });
   const [isLaidOut, setLaidOut] = useState(false);
 
+  const block = blocks[index];
+  const piece = block && target ? pieceAt(block, target.start) : undefined;
+
   useEffect(() => {
-    const block = blocks[index];
-    if (!isLaidOut || !target || !block || !content.current) return;
+    if (!isLaidOut || !target || !piece || !content.current) return;
     targeted.current?.measureLayout(content.current, (_x, y, _width, height) => {
-      const share = (target.start - block.start) / Math.max(block.end - block.start, 1);
+      const share = Math.max(target.start - piece.start, 0) / Math.max(piece.text.length, 1);
       const place = y + share * height;
       const below = place - view.current.top;
       if (below >= space.xl && below <= view.current.height * IN_VIEW_SHARE) return;
       scroller.current?.scrollTo({ y: Math.max(place - HEADROOM, 0), animated: false });
     });
-  }, [isLaidOut, target, blocks, index]);
+  }, [isLaidOut, target, piece]);
 
   function showEarlier(): void {
     setStretch(withEarlier(blocks, stretch));
@@ -111,18 +113,14 @@ export function RegulationText(props: Props): ReactElement {
             style={styles.more}
           />
         )}
-        {blocks.slice(stretch.start, stretch.end).map((block) => (
-          <View
-            key={block.start}
-            ref={block === blocks[index] ? targeted : null}
-            collapsable={false}
-          >
-            <Block
-              block={block}
-              paragraph={regulation.outline[block.line]?.paragraph}
-              reading={reading}
-            />
-          </View>
+        {blocks.slice(stretch.start, stretch.end).map((drawn) => (
+          <Block
+            key={drawn.start}
+            block={drawn}
+            paragraph={regulation.outline[drawn.line]?.paragraph}
+            reading={reading}
+            anchor={{ piece, ref: targeted }}
+          />
         ))}
         {hasLater ? (
           <Button variant="tonal" label="Show more text" onPress={showLater} style={styles.more} />

@@ -1,3 +1,4 @@
+import { preferredFirst } from '@audit/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,10 +53,18 @@ export function Preface({ view, lackingParagraph }: PrefaceProps): ReactElement 
   );
 }
 
-/** Stays above the text: the way back to the rule, then each acceptable means and guidance. */
-export function FamilyChips({ view, onOpen }: Props): ReactElement {
+/** Stays above the text: the way back to the rule, then the companions, the paragraph's own first. */
+export function FamilyChips({
+  view,
+  paragraph,
+  onOpen,
+}: Props & Pick<RegulationPlace, 'paragraph'>): ReactElement {
   const { regulation, rule, companions } = view;
   const ruleReference = (rule ?? regulation).reference;
+  function isAboutParagraph({ reference }: RegulationHeading): boolean {
+    const [, about] = reference.split(ruleReference);
+    return !!about && !!paragraph && (paragraph.startsWith(about) || about.startsWith(paragraph));
+  }
   return (
     <ChipRow>
       {rule && (
@@ -66,7 +75,7 @@ export function FamilyChips({ view, onOpen }: Props): ReactElement {
           onPress={() => onOpen({ regulationId: rule.id })}
         />
       )}
-      {companions.map(({ id, reference, kind }) => (
+      {preferredFirst(companions, isAboutParagraph).map(({ id, reference, kind }) => (
         <Chip
           key={id}
           role="link"

@@ -9,11 +9,11 @@ import {
 
 import { radius, space } from '../../../theme/metrics.ts';
 import { usePalette } from '../../../theme/usePalette.tsx';
-import type { Reading } from './reading.ts';
+import type { Anchor, Reading } from './reading.ts';
 import type { TableBlock } from './textBlocks.ts';
 import { Words } from './Words.tsx';
 
-type Props = Readonly<{ block: TableBlock; reading: Reading }>;
+type Props = Readonly<{ block: TableBlock; reading: Reading; anchor: Anchor }>;
 
 const LETTER_WIDTH = 8.5;
 
@@ -22,7 +22,7 @@ function columnWidth(longestCell: number): number {
   return Math.min(Math.max(longestCell, 3), Math.max(2 * Math.sqrt(longestCell), 14), 30);
 }
 
-export function Table({ block, reading }: Props): ReactElement {
+export function Table({ block, reading, anchor }: Props): ReactElement {
   const { card, divider, ground } = usePalette();
   const { fontScale } = useWindowDimensions();
   const scroller = useRef<ScrollViewInstance>(null);
@@ -30,13 +30,10 @@ export function Table({ block, reading }: Props): ReactElement {
     (length) => columnWidth(length) * LETTER_WIDTH * fontScale + 2 * space.md,
   );
 
-  const at = reading.currentMatch?.start ?? -1;
-  const matchedColumn = block.rows
-    .map(({ cells }) =>
-      cells.findIndex(({ start, text }) => start <= at && at < start + text.length),
-    )
+  const anchoredColumn = block.rows
+    .map(({ cells }) => cells.findIndex((cell) => cell === anchor.piece))
     .find((column) => column >= 0);
-  const x = widths.slice(0, matchedColumn ?? 0).reduce((sum, width) => sum + width, 0);
+  const x = widths.slice(0, anchoredColumn ?? 0).reduce((sum, width) => sum + width, 0);
   useEffect(() => {
     scroller.current?.scrollTo({ x, animated: false });
   }, [x]);
@@ -71,7 +68,13 @@ export function Table({ block, reading }: Props): ReactElement {
                   style={[styles.cell, { width }]}
                 >
                   {cell && (
-                    <Words piece={cell} reading={reading} variant={isHeader ? 'label' : 'small'} />
+                    <View ref={cell === anchor.piece ? anchor.ref : null} collapsable={false}>
+                      <Words
+                        piece={cell}
+                        reading={reading}
+                        variant={isHeader ? 'label' : 'small'}
+                      />
+                    </View>
                   )}
                 </View>
               );

@@ -16,7 +16,8 @@ type Props = Readonly<{
 
 function countOf({ query, matches, index }: Find): string {
   if (!query?.trim()) return 'Type to find';
-  return matches.length > 0 ? `${index + 1} of ${matches.length}` : 'No matches';
+  if (matches.length === 0) return 'No matches';
+  return [index + 1, matches.length].map((count) => count.toLocaleString('en-US')).join(' of ');
 }
 
 /** While searching it is one line, to leave room for the text above the keyboard. */

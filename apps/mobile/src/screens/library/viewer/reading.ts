@@ -1,5 +1,7 @@
 import type { Citation } from '@audit/contracts';
 import type { LineRange, ReferenceLink, Span } from '@audit/domain';
+import type { Ref } from 'react';
+import type { ViewInstance } from 'react-native';
 
 import type { Piece } from './textBlocks.ts';
 
@@ -13,3 +15,6 @@ export type Reading = Readonly<{
   /** Set where a tap chooses the paragraph to cite. */
   onChoose?: (line: number) => void;
 }>;
+
+/** The piece that is to be scrolled to, and the ref by which its view is measured. */
+export type Anchor = Readonly<{ piece: Piece | undefined; ref: Ref<ViewInstance> }>;

@@ -136,3 +136,11 @@ export function spansWithin(spans: readonly Span[], { text, start }: Piece): Spa
 export function lineOffset(text: string, line: number): number {
   return text.split('\n', line).reduce((offset, { length }) => offset + length + 1, 0);
 }
+
+/** The words of a block that stand at an offset: its body, or one cell of its table. */
+export function pieceAt(block: TextBlock, offset: number): Piece | undefined {
+  if (block.kind !== 'table') return block.body;
+  return block.rows
+    .flatMap(({ cells }) => cells)
+    .find(({ start, text }) => offset <= start + text.length);
+}
