@@ -1,6 +1,7 @@
 import { seededStandIn } from '@audit/server/test-utils';
 import { screen } from '@testing-library/react-native';
 
+import { rememberPlace } from '../../../application/checklist/stoppingPlace.ts';
 import { fakePhone } from '../../../test-utils/fakePhone.ts';
 import { renderApp, tap } from '../../../test-utils/renderApp.tsx';
 import { openOverview } from './steps.ts';
@@ -61,4 +62,18 @@ test('in a section of 5,000 items, opening reads a screenful and a tap renders o
     expect(read.rows).toBeLessThan(30);
   }
   expect(screen.getByText('2/5000')).toBeVisible();
+});
+
+test('after resuming, a tap does not read the overview that opened beneath', async () => {
+  const { phone } = await renderApp({
+    offline: true,
+    standIn: await seededStandIn({ itemCount: 200 }),
+    prepare: (me) =>
+      rememberPlace(me, { auditId: 'hangar', position: 0, asList: true, open: true }),
+  });
+  const statements: string[] = [];
+  phone.beforeSql = (sql) => void statements.push(sql);
+  await tap('Compliant, item 1.1', 'radio');
+  expect(screen.getByText('1 of 200')).toBeVisible();
+  expect(statements.filter((sql) => sql.includes('json_group_array'))).toEqual([]);
 });

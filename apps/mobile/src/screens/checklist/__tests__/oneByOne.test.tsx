@@ -174,6 +174,7 @@ test('answers that differ are both shown, and keeping one settles them for the t
   expect(screen.queryByRole('radio')).toBeNull();
   await tap(/^Answers differ on item 1\.2/);
   expect(screen.getByText('Label is faded')).toBeVisible();
+  expect(screen.getByText('You: Compliant · Test Member: Observation')).toBeVisible();
   expect(screen.getByText(/^Test Member · /)).toBeVisible();
 
   await tap('Keep this answer: Observation, Test Member');

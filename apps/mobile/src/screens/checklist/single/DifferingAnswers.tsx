@@ -1,3 +1,4 @@
+import type { Answer } from '@audit/contracts';
 import { differingVersions } from '@audit/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ItemView } from '../../../application/checklist/itemViews.ts';
 import { Button } from '../../../components/Button.tsx';
 import { Notice } from '../../../components/Notice.tsx';
+import { Tag } from '../../../components/Tag.tsx';
 import { space } from '../../../theme/metrics.ts';
 import { useChecklist } from '../checklistScope.ts';
 import { resultLook } from '../itemLooks.ts';
@@ -42,6 +44,17 @@ export function DifferingAnswers({ view: { answer }, onChoose }: Props): ReactEl
       })}
     </View>
   );
+}
+
+/** Stands by the result buttons, because on a small screen the cards may be out of sight. */
+export function DifferingLine({ answer }: Readonly<{ answer: Answer }>): ReactElement | null {
+  const { notes } = useChecklist();
+  const others = differingVersions(answer);
+  if (others.length === 0) return null;
+  const sides = [answer, ...others].map(
+    ({ authorId, result }) => `${notes.nameOf(authorId)}: ${resultLook(result).label}`,
+  );
+  return <Tag icon="call-split" tone="warning" label={sides.join(' · ')} />;
 }
 
 const styles = StyleSheet.create({ versions: { gap: space.sm } });

@@ -15,6 +15,7 @@ import { useChecklist, useItem, useItemsAround } from '../checklistScope.ts';
 import { NextUnanswered } from '../NextUnanswered.tsx';
 import { ResultButtons } from '../ResultButtons.tsx';
 import { useAnswering, type Choice } from '../useAnswering.ts';
+import { DifferingLine } from './DifferingAnswers.tsx';
 import { ItemDetail } from './ItemDetail.tsx';
 import { StepButton } from './StepButton.tsx';
 
@@ -74,6 +75,7 @@ export function OneByOne(props: Props): ReactElement {
     <Button variant="tonal" label="Done" onPress={Keyboard.dismiss} />
   ) : (
     <>
+      {view?.answer && <DifferingLine answer={view.answer} />}
       {readOnlyBecause ? (
         <Notice tone="neutral" icon="lock" message={readOnlyBecause} />
       ) : (
