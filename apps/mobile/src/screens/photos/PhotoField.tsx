@@ -55,7 +55,8 @@ export function PhotoField({ auditId, photos, onChange, onBusy, error }: Props):
           onChange(({ photoIds, photoNotes = [] }) => {
             const known = photoNotes.find((note) => note.id === id);
             const takenAt = known?.takenAt ?? new Date(device.clock.now()).toISOString();
-            return settled(photoIds, [{ id, takenAt, caption }, ...photoNotes]);
+            const others = photoNotes.filter((note) => note !== known);
+            return settled(photoIds, [...others, { id, takenAt, caption }]);
           }),
         onRemove: (id) =>
           onChange(({ photoIds, photoNotes }) =>
