@@ -14,7 +14,7 @@ import type { Workspace } from '../../application/workspace.ts';
 import { putDraft } from '../../db/repositories/drafts.ts';
 import { shownAudit, shownRecord, shownRecords } from '../../db/repositories/shown.ts';
 import type { Handset } from './handset.ts';
-import { marksIn, type Edit, type Holder } from './ledger.ts';
+import { deletionMark, marksIn, type Edit, type Holder } from './ledger.ts';
 import type { Dice } from './scenario.ts';
 import { AUDITS, ITEM_IDS, PEOPLE, type AuditId, type World } from './world.ts';
 
@@ -86,7 +86,14 @@ async function saveFinding(turn: Turn, seen: Finding, changes: Partial<Finding> 
     turn,
     shown?.record.photoIds.filter((photo) => !seen.photoIds.includes(photo)) ?? [],
   );
-  saved(turn, { subject: `finding/${id}`, op: 'upsert', signs: [title] }, seen);
+  const { holder, world } = turn;
+  const subject = `finding/${id}`;
+  const last = world.ledger.edits.findLast(
+    (one) => one.holder === holder && one.subject === subject,
+  );
+  // Whoever deleted it themselves, and then saves its open form, knows that it was deleted.
+  if (last?.op === 'delete') world.ledger.replacedKnowingly(holder, [deletionMark(id)]);
+  saved(turn, { subject, op: 'upsert', signs: [title] }, seen);
 }
 
 function raise(turn: Turn, changes: Partial<Finding> = {}): Promise<void> {
