@@ -40,7 +40,7 @@ test('a triple tap answers one item, not three', async () => {
   const me = await renderApp();
   await startAudit();
   const button = await screen.findByRole('radio', { name: 'Not applicable' });
-  await settle(() => Promise.all([1, 2, 3].map(() => fireEvent.press(button))));
+  for (let count = 0; count < 3; count += 1) await fireEvent.press(button);
   await pastTheMove();
   await question('Is tool 2 calibrated?');
   expect(await stored(me, 2)).toBeUndefined();
