@@ -34,7 +34,13 @@ export function Tappable({
 
   function press(): void {
     if (running.current) return;
-    const result = onPress();
+    let result: unknown;
+    try {
+      result = onPress();
+    } catch (error) {
+      // Left uncaught, it would close the app on a phone.
+      return reportFailure(error);
+    }
     if (!(result instanceof Promise)) return;
     running.current = true;
     setBusy(true);

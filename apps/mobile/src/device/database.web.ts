@@ -38,5 +38,6 @@ export async function openDatabase(name: string): Promise<SqlConnection> {
   }
   if (!holdsLock) await becomeOnlyTab();
   reserveFile(name);
-  return openSqlite(name, 'PRAGMA temp_store = MEMORY;');
+  // Each page is one slow call into the browser's file system, so large pages make a download quick.
+  return openSqlite(name, 'PRAGMA page_size = 32768; PRAGMA temp_store = MEMORY;');
 }

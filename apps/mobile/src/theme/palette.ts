@@ -28,7 +28,7 @@ export const LIGHT: Palette = {
   text: '#1b1c1a',
   quietText: '#5d605b',
   divider: '#e2e0da',
-  outline: '#8b8d87',
+  outline: '#858781',
   marker: '#ffe28a',
   tones: {
     neutral: { ink: '#4c4f4a', tint: '#e4e2dc', onInk: '#ffffff' },

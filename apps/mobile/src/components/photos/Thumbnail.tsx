@@ -66,7 +66,12 @@ export function Thumbnail({ photo, number, loadPhoto, attempt, onPress }: Props)
   return (
     <Tappable aria-label={label} onPress={onPress} style={[styles.tile, { backgroundColor: tint }]}>
       {source.state === 'ready' ? (
-        <Image source={source.uri} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={source.uri}
+          alt={label}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <ActivityIndicator aria-hidden color={ink} />
       )}
