@@ -22,6 +22,27 @@ export function anyOf(db: Db, ids: readonly string[]): RawBuilder<string> {
     : sql<string>`(select value from json_each(${json}))`;
 }
 
+/**
+ * Looks each key up in the primary key's index, whatever the table's statistics say. Given an `in`,
+ * PostgreSQL scans every row of a table that has grown faster than it was analysed.
+ */
+export async function rowsByKey<Table extends keyof Tables>(
+  db: Db,
+  table: Table,
+  [firstColumn, first]: readonly [keyof Tables[Table] & string, string],
+  [secondColumn, seconds]: readonly [keyof Tables[Table] & string, readonly string[]],
+): Promise<Tables[Table][]> {
+  if (seconds.length === 0) return [];
+  const json = JSON.stringify([...new Set(seconds)]);
+  const match = sql`${sql.table(table)} found where ${sql.ref(`found.${firstColumn}`)} = ${first}
+    and ${sql.ref(`found.${secondColumn}`)} = wanted.value`;
+  const from = isPostgres(db)
+    ? sql`jsonb_array_elements_text(${json}::jsonb) wanted,
+        lateral (select * from ${match} limit 1) found`
+    : sql`json_each(${json}) wanted cross join ${match}`;
+  return (await sql<Tables[Table]>`select found.* from ${from}`.execute(db)).rows;
+}
+
 /** One round trip and one parameter. A column is a number where the first row's is. */
 function postgresSources(columns: readonly string[], rows: readonly Row[]): Source[] {
   const picks = columns.map((column, at) =>

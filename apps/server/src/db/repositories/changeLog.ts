@@ -1,7 +1,7 @@
 import type { PushResult } from '@audit/contracts';
 import { randomUUID } from 'node:crypto';
 
-import { anyOf, insertRows } from '../dialect.ts';
+import { insertRows, rowsByKey } from '../dialect.ts';
 import type { ChangeLogRow, Db } from '../tables.ts';
 import type { Write } from '../transactions.ts';
 import { SERVER_WRITER } from './records.ts';
@@ -13,12 +13,7 @@ export async function storedOutcomes(
   userId: string,
   changeIds: readonly string[],
 ): Promise<Map<string, PushResult>> {
-  const rows = await db
-    .selectFrom('change_log')
-    .select(['change_id', 'outcome'])
-    .where('user_id', '=', userId)
-    .where('change_id', 'in', anyOf(db, changeIds))
-    .execute();
+  const rows = await rowsByKey(db, 'change_log', ['user_id', userId], ['change_id', changeIds]);
   return new Map(rows.map((row) => [row.change_id, JSON.parse(row.outcome)]));
 }
 

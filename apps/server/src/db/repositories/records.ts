@@ -3,7 +3,7 @@ import { trailAfterWrite, type WriteTrail } from '@audit/domain';
 import { sql } from 'kysely';
 import { isDeepStrictEqual } from 'node:util';
 
-import { anyOf, insertRows } from '../dialect.ts';
+import { anyOf, insertRows, rowsByKey } from '../dialect.ts';
 import type { Db, RecordRow } from '../tables.ts';
 import type { Write } from '../transactions.ts';
 
@@ -57,13 +57,7 @@ export async function storedByIds<Kind extends Entity>(
   entity: Kind,
   ids: readonly string[],
 ): Promise<Stored<Kind>[]> {
-  if (ids.length === 0) return [];
-  const rows = await db
-    .selectFrom('record')
-    .selectAll()
-    .where('entity', '=', entity as Entity)
-    .where('id', 'in', anyOf(db, ids))
-    .execute();
+  const rows = await rowsByKey(db, 'record', ['entity', entity], ['id', ids]);
   return rows.map(fromRow<Kind>);
 }
 
