@@ -16,6 +16,7 @@ import { RegulationScreen } from '../screens/library/RegulationScreen.tsx';
 import type { Routes } from '../screens/routes.ts';
 import { ConflictScreen } from '../screens/sync/ConflictScreen.tsx';
 import { SyncCentreScreen } from '../screens/sync/SyncCentreScreen.tsx';
+import { STACK_OPTIONS } from './stackOptions';
 import { Tabs } from './Tabs.tsx';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -24,7 +25,7 @@ export function MainStack({
   hasOrganisation,
 }: Readonly<{ hasOrganisation: boolean }>): ReactElement {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator {...STACK_OPTIONS}>
       {hasOrganisation ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />

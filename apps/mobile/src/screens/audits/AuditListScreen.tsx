@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,8 @@ import { auditList } from '../../application/audits/auditList.ts';
 import { stoppingPlace } from '../../application/checklist/stoppingPlace.ts';
 import { messageOf } from '../../application/messages.ts';
 import { IconButton } from '../../components/Button.tsx';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { EmptyState, LoadingState } from '../../components/States.tsx';
 import { useToast } from '../../components/Toast.tsx';
 import { useOrganisation, useSignal, useWorkspace } from '../../hooks/services.ts';
@@ -20,8 +20,6 @@ import { AuditCard } from './list/AuditCard.tsx';
 import { AuditFilters, NO_FILTERS, passesFilters } from './list/AuditFilters.tsx';
 import { OrganisationLine } from './list/OrganisationLine.tsx';
 import { ResumeCard, useReopening } from './list/Resume.tsx';
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 export function AuditListScreen(): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -61,7 +59,7 @@ export function AuditListScreen(): ReactElement {
     >
       <Loaded live={list}>
         {() => (
-          <FlashList
+          <List
             key={JSON.stringify(filters)}
             data={shown}
             keyExtractor={({ audit }) => audit.id}
@@ -71,7 +69,6 @@ export function AuditListScreen(): ReactElement {
                 onPress={() => navigation.navigate('AuditOverview', { auditId: item.audit.id })}
               />
             )}
-            ItemSeparatorComponent={ListGap}
             ListHeaderComponent={
               <View style={styles.header}>
                 <BiometricsNotice />
@@ -91,8 +88,6 @@ export function AuditListScreen(): ReactElement {
             }
             refreshing={refreshing}
             onRefresh={refresh}
-            maintainVisibleContentPosition={NO_POSITION_KEEPING}
-            contentContainerStyle={LIST_PADDING}
           />
         )}
       </Loaded>

@@ -1,6 +1,5 @@
 import { LIMITS } from '@audit/contracts';
 import { counted, representativeErrors } from '@audit/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,8 @@ import { readiness, type Readiness } from '../../application/closing/readiness.t
 import { commandAudit } from '../../application/fieldwork/commands.ts';
 import { Button } from '../../components/Button.tsx';
 import { Notice } from '../../components/Notice.tsx';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { TextField } from '../../components/TextField.tsx';
 import { useToast } from '../../components/Toast.tsx';
 import { useWorkspace } from '../../hooks/services.ts';
@@ -88,15 +88,11 @@ export function ReadyToCloseScreen({
     >
       <Loaded live={live}>
         {(value) => (
-          <FlashList
+          <List
             data={readinessRows(value, navigation)}
             keyExtractor={({ key }) => String(key)}
             renderItem={({ item }) => item}
             ListHeaderComponent={heading(value)}
-            ItemSeparatorComponent={ListGap}
-            contentContainerStyle={LIST_PADDING}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )}
       </Loaded>

@@ -1,5 +1,4 @@
 import { counted } from '@audit/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { submission, type Submission } from '../../application/closing/submission.ts';
@@ -7,7 +6,8 @@ import type { ListedFinding } from '../../application/findings/auditFindings.ts'
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { FINDING_STATE_LOOKS, LEVEL_LOOKS } from '../../components/looks.ts';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { Row } from '../../components/Row.tsx';
 import { Tag } from '../../components/Tag.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -86,16 +86,13 @@ export function SubmitScreen({ navigation, route }: ScreenProps<'Submit'>): Reac
     >
       <Loaded live={live}>
         {(value) => (
-          <FlashList
+          <List
             data={value.findings}
             keyExtractor={({ finding }) => finding.id}
             renderItem={({ item }) => (
               <FindingLine {...item} sending={submitting.step.name === 'sending'} />
             )}
             ListHeaderComponent={<SubmitSummary view={value} step={submitting.step} />}
-            ItemSeparatorComponent={ListGap}
-            contentContainerStyle={LIST_PADDING}
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )}
       </Loaded>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,7 +6,8 @@ import { discardDraft } from '../../application/fieldwork/drafts.ts';
 import { findingsWithDrafts, type FindingsView } from '../../application/findings/findingsView.ts';
 import { searchFindings } from '../../application/findings/search.ts';
 import { Button } from '../../components/Button.tsx';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { Row } from '../../components/Row.tsx';
 import { SearchField } from '../../components/SearchField.tsx';
 import { EmptyState } from '../../components/States.tsx';
@@ -20,8 +20,6 @@ import { FindingMenu } from './FindingMenu.tsx';
 import { FindingCard } from './list/FindingCard.tsx';
 import { FindingFilters, NO_FILTERS, passesFilters } from './list/FindingFilters.tsx';
 import { UnsavedCard } from './list/UnsavedCard.tsx';
-
-const NO_POSITION_KEEPING = { disabled: true };
 
 function ListActions({ view }: Readonly<{ view: FindingsView }>): ReactElement {
   const navigation = useNavigation<Navigation>();
@@ -99,7 +97,7 @@ function FindingList({ view }: Readonly<{ view: FindingsView }>): ReactElement {
       }
       footer={state !== 'submitted' && <ListActions view={view} />}
     >
-      <FlashList
+      <List
         key={JSON.stringify([query, filters])}
         data={shown}
         keyExtractor={({ finding }) => finding.id}
@@ -111,7 +109,6 @@ function FindingList({ view }: Readonly<{ view: FindingsView }>): ReactElement {
             onMore={() => setMenuId(item.finding.id)}
           />
         )}
-        ItemSeparatorComponent={ListGap}
         ListHeaderComponent={
           <>
             {neverSaved.map((draft) => (
@@ -125,10 +122,6 @@ function FindingList({ view }: Readonly<{ view: FindingsView }>): ReactElement {
           </>
         }
         ListEmptyComponent={neverSaved.length > 0 && findings.length === 0 ? null : nothing}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={NO_POSITION_KEEPING}
-        contentContainerStyle={LIST_PADDING}
       />
       {menuId && (
         <FindingMenu

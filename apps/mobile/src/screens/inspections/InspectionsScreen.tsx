@@ -1,12 +1,12 @@
 import { counted, formatTime, INSPECTION_KIND_WORDS } from '@audit/domain';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { inspectionList, type ListedInspection } from '../../application/inspectionViews.ts';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { INSPECTION_RESULT_LOOKS } from '../../components/looks.ts';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { Row } from '../../components/Row.tsx';
 import { EmptyState } from '../../components/States.tsx';
 import { SyncTag } from '../../components/SyncTag.tsx';
@@ -73,15 +73,12 @@ export function InspectionsScreen({ navigation, route }: ScreenProps<'Inspection
               message="Record an aircraft, a space or a piece of equipment that you looked at."
             />
           ) : (
-            <FlashList
+            <List
               data={inspections}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <InspectionCard inspection={item} onPress={() => open(item.id)} />
               )}
-              ItemSeparatorComponent={ListGap}
-              contentContainerStyle={LIST_PADDING}
-              maintainVisibleContentPosition={{ disabled: true }}
             />
           )
         }

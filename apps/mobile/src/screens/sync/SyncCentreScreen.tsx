@@ -1,5 +1,4 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +15,8 @@ import { Card } from '../../components/Card.tsx';
 import { Choices, type Choice } from '../../components/Choices.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Notice } from '../../components/Notice.tsx';
-import { LIST_PADDING, ListGap, Page } from '../../components/Page.tsx';
+import { List } from '../../components/List.tsx';
+import { Page } from '../../components/Page.tsx';
 import { Section } from '../../components/Section.tsx';
 import { ConfirmSheet } from '../../components/Sheet.tsx';
 import { useSignal, useWorkspace } from '../../hooks/services.ts';
@@ -111,7 +111,7 @@ export function SyncCentreScreen(): ReactElement {
     >
       <Loaded live={centre}>
         {(value) => (
-          <FlashList
+          <List
             data={grouped(value.entries)}
             keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
             getItemType={(row) => typeof row}
@@ -123,9 +123,6 @@ export function SyncCentreScreen(): ReactElement {
               )
             }
             ListHeaderComponent={<Summary centre={value} />}
-            ItemSeparatorComponent={ListGap}
-            contentContainerStyle={LIST_PADDING}
-            maintainVisibleContentPosition={{ disabled: true }}
           />
         )}
       </Loaded>

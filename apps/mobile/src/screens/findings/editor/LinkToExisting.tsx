@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 
 import { linkItem } from '../../../application/fieldwork/findings.ts';
@@ -9,7 +8,8 @@ import { Card } from '../../../components/Card.tsx';
 import { FullScreen } from '../../../components/FullScreen.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { Notice } from '../../../components/Notice.tsx';
-import { LIST_PADDING, ListGap, Page } from '../../../components/Page.tsx';
+import { List } from '../../../components/List.tsx';
+import { Page } from '../../../components/Page.tsx';
 import { SearchField } from '../../../components/SearchField.tsx';
 import { EmptyState } from '../../../components/States.tsx';
 import { useToast } from '../../../components/Toast.tsx';
@@ -66,18 +66,14 @@ export function LinkToExisting({ form, context, onLinked }: Props): ReactElement
               )
             }
           >
-            <FlashList
+            <List
               key={query}
               data={searchFindings(linkCandidates(context.findings, fresh), query)}
               keyExtractor={({ finding }) => finding.id}
               renderItem={({ item: listed }) => (
                 <FindingCard listed={listed} onPress={() => link(listed)} />
               )}
-              ItemSeparatorComponent={ListGap}
               ListEmptyComponent={<EmptyState icon="magnify" title="No finding matches" />}
-              keyboardShouldPersistTaps="handled"
-              keyboardDismissMode="on-drag"
-              contentContainerStyle={LIST_PADDING}
             />
           </Page>
         </FullScreen>

@@ -82,8 +82,6 @@ export function OpenRegulation({ view, place, onBack, onCite, ...ways }: Props):
   return (
     <Page
       bare
-      // A long reference needs the room more than a page of reading needs the badge.
-      hideBadge
       title={regulation.reference}
       subtitle={regulation.title}
       onBack={onBack}
