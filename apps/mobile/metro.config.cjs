@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = getDefaultConfig(module.path);
 // In a browser, SQLite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 

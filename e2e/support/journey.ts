@@ -33,8 +33,8 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
-  async site({ browserName: _browserName }, provide) {
-    const dataDir = mkdtempSync(join(tmpdir(), 'audit-e2e-'));
+  async site({ browserName }, provide) {
+    const dataDir = mkdtempSync(join(tmpdir(), `audit-${browserName}-`));
     const web = process.env.WEB_BUILD ? ['--web', process.env.WEB_BUILD] : [];
     const start = (port: string): Promise<ServerProcess> =>
       startServerProcess({ dataDir }, ['demo', '--port', port, ...web]);
