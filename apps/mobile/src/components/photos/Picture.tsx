@@ -36,7 +36,7 @@ function Zoomable({ uri }: Readonly<{ uri: string }>): ReactElement {
           >
             <Image
               source={uri}
-              alt="Evidence photo"
+              accessibilityLabel="Evidence photo"
               contentFit="contain"
               cachePolicy="memory"
               allowDownscaling={false}

@@ -68,7 +68,7 @@ export function Thumbnail({ photo, number, loadPhoto, attempt, onPress }: Props)
       {source.state === 'ready' ? (
         <Image
           source={source.uri}
-          alt={label}
+          accessibilityLabel={label}
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
