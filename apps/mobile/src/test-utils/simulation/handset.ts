@@ -114,13 +114,16 @@ export function createHandset(parts: HandsetParts) {
     handset.users.add((handset.user = user));
     await attempt(signInAs(gate, user).finally(() => (ended = true)));
     await moveUntil(() => ended);
-    return workspace();
+    const app = workspace();
+    return app?.userId === user ? app : null;
   }
 
   /** Null when the user cannot get in: they are offline and signed out, or it was killed again. */
   async function open(): Promise<Workspace | null> {
     await launch();
-    return workspace() ?? signIn(handset.user);
+    // A kill during a sign-in leaves the user before in the app.
+    const app = workspace();
+    return app?.userId === handset.user ? app : signIn(handset.user);
   }
 
   return handset;
