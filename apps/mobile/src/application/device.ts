@@ -1,7 +1,7 @@
 import type { SqlConnection } from '../db/connection.ts';
 import type { Clock, Network, PhotoFiles, SendHttp, Unsubscribe } from '../sync/ports.ts';
 
-export type { SqlConnection, SqlValue } from '../db/connection.ts';
+export type { SqlConnection } from '../db/connection.ts';
 export type * from '../sync/ports.ts';
 
 /** Keys hold letters, digits, `.`, `-` and `_`. Values are short and are never backed up. */

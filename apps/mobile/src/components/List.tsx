@@ -14,6 +14,7 @@ export function List<Item>(props: FlashListProps<Item>): ReactElement {
       contentContainerStyle={LIST_PADDING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      tabIndex={0}
       maintainVisibleContentPosition={NO_POSITION_KEEPING}
       {...props}
     />

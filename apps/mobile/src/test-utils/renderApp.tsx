@@ -7,11 +7,14 @@ import { Root } from '../navigation/Root.tsx';
 import { auditor, gateOn, workspaceOf, type Auditor } from './auditor.ts';
 import type { FakePhone } from './fakePhone.ts';
 
+/** Outlasts the timer with which the tab bar ends a change of tab. */
+const SETTLE_MS = 60;
+
 /** Lets reads, writes and syncs that are under way end, and the screen catch up with them. */
 export async function settle(work: () => unknown = () => undefined): Promise<void> {
   await act(async () => {
     await work();
-    await new Promise((resolve) => setTimeout(resolve, 20));
+    await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
   });
   // What that rendered may have started reads of its own.
   for (let round = 0; round < 3; round += 1)

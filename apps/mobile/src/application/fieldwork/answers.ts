@@ -41,8 +41,8 @@ async function queueAnswer(
   await queueRecord(workspace, db, 'answer', { before, after, seenRev, label: labelOf(item) });
 }
 
-/** The answer is on disk when this resolves. It returns what stood before, for an undo. */
-export function answerItem(workspace: Workspace, edit: AnswerEdit): Promise<AnswerContent> {
+/** The answer is on disk when this resolves. */
+export function answerItem(workspace: Workspace, edit: AnswerEdit): Promise<void> {
   return workspace.store.write(async (db) => {
     const { auditId, itemId } = edit;
     await requireAccess(db, auditId, 'answer');
@@ -50,8 +50,6 @@ export function answerItem(workspace: Workspace, edit: AnswerEdit): Promise<Answ
     if (!item) throw new Refusal('not_found', 'Download the audit before answering it.');
     const before = (await shownRecord(db, 'answer', answerId(auditId, itemId)))?.record ?? null;
     await queueAnswer(workspace, db, item, before, edit);
-    const { result, comment, photoIds, photoNotes } = before ?? BLANK;
-    return { result, comment, photoIds, photoNotes };
   });
 }
 

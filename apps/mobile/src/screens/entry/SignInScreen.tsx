@@ -1,17 +1,21 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { Image, StyleSheet, type TextInput } from 'react-native';
 
 import { messageOf } from '../../application/messages.ts';
 import { CONNECTION_NEEDED, type GateState } from '../../application/session/gate.ts';
 import { Button } from '../../components/Button.tsx';
 import { Notice } from '../../components/Notice.tsx';
 import { Page } from '../../components/Page.tsx';
+import { Row } from '../../components/Row.tsx';
 import { Text } from '../../components/Text.tsx';
 import { TextField } from '../../components/TextField.tsx';
 import { useGate, useOnline } from '../../hooks/services.ts';
+import { APP_ICON } from '../../theme/appIcon.ts';
+import { radius, space } from '../../theme/metrics.ts';
 
 type Props = Readonly<{ state: Extract<GateState, { phase: 'signed_out' | 'locked' }> }>;
 
+const OFFLINE = 'You are offline. Connect to sign in.';
 const NO_ANSWER = 'The server did not answer. Check the connection and the server address.';
 
 export function SignInScreen({ state }: Props): ReactElement {
@@ -50,6 +54,7 @@ export function SignInScreen({ state }: Props): ReactElement {
   }
 
   const shutOut = (!online || state.phase === 'locked') && !canUnlock;
+  const advice = online ? NO_ANSWER : OFFLINE;
   const problem = failure ?? (shutOut && !busy ? CONNECTION_NEEDED : null);
   return (
     <Page
@@ -68,11 +73,14 @@ export function SignInScreen({ state }: Props): ReactElement {
         </>
       }
     >
-      <Text tone="quiet">
-        {canUnlock
-          ? `Welcome back, ${state.last.displayName}. Unlock to carry on offline.`
-          : 'Checklists, regulations and findings, with or without a signal.'}
-      </Text>
+      <Row style={styles.welcome}>
+        <Image source={APP_ICON} aria-hidden style={styles.icon} />
+        <Text tone="quiet" style={styles.words}>
+          {canUnlock
+            ? `Welcome back, ${state.last.displayName}. Unlock to carry on offline.`
+            : 'Checklists, regulations and findings, with or without a signal.'}
+        </Text>
+      </Row>
       {state.phase === 'signed_out' && state.sessionEnded && (
         <Notice
           title="Your session ended"
@@ -83,7 +91,7 @@ export function SignInScreen({ state }: Props): ReactElement {
         <Notice
           tone="danger"
           title={problem}
-          message={problem === CONNECTION_NEEDED ? NO_ANSWER : undefined}
+          message={problem === CONNECTION_NEEDED ? advice : undefined}
         />
       )}
       <TextField
@@ -126,3 +134,9 @@ export function SignInScreen({ state }: Props): ReactElement {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  welcome: { gap: space.lg, marginBottom: space.sm },
+  icon: { width: 64, height: 64, borderRadius: radius.card },
+  words: { flex: 1 },
+});

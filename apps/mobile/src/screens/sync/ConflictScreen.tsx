@@ -95,7 +95,6 @@ export function ConflictScreen({ navigation, route }: ScreenProps<'Conflict'>): 
       title="Conflict"
       subtitle={conflict?.change.label}
       onBack={navigation.goBack}
-      hideBadge
       footer={choices}
     >
       <Loaded live={live}>

@@ -1,0 +1,1 @@
+export const APP_ICON: number = require('../../assets/icon.png');
