@@ -17,7 +17,8 @@ import { looseKey, looseSegments, segmentsOf, tidy } from './segments.ts';
 export type Citable = Pick<
   Regulation,
   'id' | 'standardId' | 'documentId' | 'reference' | 'title' | 'text' | 'outline'
->;
+> &
+  Partial<Pick<Regulation, 'ruleId'>>;
 
 export type Hit<Entry> = Readonly<{ regulation: Entry; paragraph: string | null }>;
 
@@ -101,7 +102,8 @@ export function createShelf<Entry extends Citable>(
     if (reference !== shown) add(byName, keyOf(reference), regulation);
     if (/:\d{4}/.test(shown)) add(byName, keyOf(shown.replace(/:\d{4}/, '')), regulation);
     if (document.length === 0) add(byName, keyOf(`${name} ${reference}`), regulation);
-    else if (document.every((segment, at) => segment === full[at])) {
+    // Without its prefix, the name of an AMC or GM is that of the paragraph which it explains.
+    else if (!regulation.ruleId && document.every((segment, at) => segment === full[at])) {
       add(byName, looseKey(full.slice(document.length)), regulation);
     }
     if (!regulation.text) continue;

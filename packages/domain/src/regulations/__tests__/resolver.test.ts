@@ -117,3 +117,23 @@ test('words, nothing and overlong text are not recognised', () => {
   for (const typed of ['tool control', ' ', '1.'.repeat(200)])
     expect(resolve(typed)).toEqual({ status: 'unrecognised' });
 });
+
+test("a manual's AMC does not hide the paragraph that it explains", () => {
+  const manual = companyStandard('org', 'MOE');
+  const rule = regulation(manual.id, 'Manual', 'MOE 2.5', [['(a)'], ['(b)']]);
+  const means = {
+    ...regulation(manual.id, 'Manual', 'AMC1 MOE 2.5(b)', ['Text']),
+    ruleId: rule.id,
+  };
+  const regulations = [rule, means];
+  const resolver = createResolver({
+    standards: [manual],
+    editions: editionsOf(regulations),
+    regulations,
+  });
+  expect(resolver.resolve('MOE 2.5(b)').citation).toMatchObject({
+    regulationId: rule.id,
+    paragraph: '(b)',
+  });
+  expect(resolver.resolve('AMC1 MOE 2.5(b)').citation.regulationId).toBe(means.id);
+});
