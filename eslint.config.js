@@ -1,5 +1,8 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import { readFileSync } from 'node:fs';
+
+const bench = JSON.parse(readFileSync(`${import.meta.dirname}/bench/package.json`, 'utf8'));
 
 const MOBILE = 'apps/mobile/src';
 const SERVER = 'apps/server/src';
@@ -87,6 +90,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    // Only `./dev bench` installs the peers.
+    files: ['bench/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: Object.keys(bench.dependencies) }] },
   },
   forbid(
     ['packages/**'],
