@@ -17,6 +17,7 @@ import {
 
 import { checklistItem } from '../../db/repositories/checklist.ts';
 import { downloadOf, earlierFindingsOf } from '../../db/repositories/downloads.ts';
+import { getSetting } from '../../db/repositories/settings.ts';
 import { shownRecord } from '../../db/repositories/shown.ts';
 import { auditAccess } from '../fieldwork/access.ts';
 import { citedText } from '../library/citedText.ts';
@@ -101,6 +102,8 @@ export async function openFinding(
 ): Promise<OpenedFinding> {
   // From here on the form owns its content, so its own keystrokes are no reason to read again.
   const db = { ...watching, watch() {} };
+  // A restore is one: the rev that the form opened on may then name someone else's version.
+  await getSetting(watching, 'epoch');
   const { auditId, findingId, level = 'level2' } = start;
   const originId = start.itemId ?? start.inspectionId ?? null;
   const unsaved = (await findingDrafts(db, auditId)).find(({ id, body }) =>
