@@ -63,6 +63,6 @@ export function SectionBar({ sections, section, onGoTo }: Props): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   picker: { flex: 1, minHeight: TARGET },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   rows: { marginHorizontal: -space.lg },
 });
